@@ -1,0 +1,25 @@
+from marshmallow import fields, validate
+
+from awning.schemas import CamelCaseSchema, TextField
+from awning.stores.models import Role
+
+
+class CodeRequestSchema(CamelCaseSchema):
+    phone = TextField(max_length=32, required=True)
+    language = fields.String(load_default="en", validate=validate.OneOf(["en", "zh"]))
+
+
+class VerificationSchema(CamelCaseSchema):
+    phone = TextField(max_length=32, required=True)
+    code = TextField(max_length=6, required=True)
+    register_id = fields.UUID(metadata={"description": "Stable per device; generated if omitted."})
+    register_name = TextField(load_default="")
+
+
+class SessionSchema(CamelCaseSchema):
+    token = fields.String(required=True)
+    store_id = fields.UUID(required=True)
+    staff_id = fields.UUID(required=True)
+    role = fields.Enum(Role, by_value=True, required=True)
+    register_id = fields.UUID(required=True)
+    register_number = fields.Integer(required=True)

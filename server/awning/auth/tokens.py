@@ -1,0 +1,71 @@
+"""Session tokens: random, stored as a hash, revocable, and expired by disuse."""
+
+import hashlib
+import secrets
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import exists, select
+
+from awning.auth.models import SessionToken
+from awning.database import get_current_time
+from awning.errors import ApiError
+from awning.extensions import db
+from awning.stores.context import Actor
+from awning.stores.models import StaffMember
+
+TOKEN_LIFETIME = timedelta(days=90)
+RENEWAL_INTERVAL = timedelta(days=1)
+
+
+def issue_token(staff_member: StaffMember, register_id: UUID) -> str:
+    token = secrets.token_urlsafe(32)
+    db.session.add(
+        SessionToken(
+            token_hash=_hash_token(token),
+            store_id=staff_member.store_id,
+            staff_id=staff_member.id,
+            register_id=register_id,
+            expires_at=get_current_time() + TOKEN_LIFETIME,
+        )
+    )
+    return token
+
+
+def authenticate_token(token: str) -> Actor:
+    now = get_current_time()
+    row = db.session.execute(
+        select(SessionToken, StaffMember.role).where(
+            SessionToken.token_hash == _hash_token(token),
+            SessionToken.revoked_at.is_(None),
+            SessionToken.expires_at > now,
+            StaffMember.store_id == SessionToken.store_id,
+            StaffMember.id == SessionToken.staff_id,
+            StaffMember.active,
+        )
+    ).one_or_none()
+    if row is None:
+        raise ApiError(401, "unauthorized", "bearer token is missing, unknown, expired or revoked")
+    session_token, role = row
+    if session_token.expires_at < now + TOKEN_LIFETIME - RENEWAL_INTERVAL:
+        session_token.expires_at = now + TOKEN_LIFETIME
+        db.session.commit()
+    return Actor(session_token.store_id, session_token.staff_id, role, session_token.register_id)
+
+
+def revoke_token(token: str) -> None:
+    db.session.get_one(SessionToken, _hash_token(token)).revoked_at = get_current_time()
+    db.session.commit()
+
+
+def has_used_register(store_id: UUID, staff_id: UUID, register_id: UUID) -> bool:
+    has_token = exists().where(
+        SessionToken.store_id == store_id,
+        SessionToken.register_id == register_id,
+        SessionToken.staff_id == staff_id,
+    )
+    return bool(db.session.scalar(select(has_token)))
+
+
+def _hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()

@@ -1,0 +1,129 @@
+"""Per-store write transactions, and the change log that registers pull."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from functools import cache
+from typing import Any
+from uuid import UUID, uuid4
+
+from marshmallow import Schema
+from sqlalchemy import JSON, BigInteger, Index
+from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy.orm import Mapped, mapped_column
+
+from awning.database import StoreOwnedModel
+from awning.extensions import db
+from awning.live_updates import schedule_pull_hint
+
+# Registers keep 14 days of history; the extra day covers every time zone.
+HISTORY_RETENTION = timedelta(days=15)
+
+
+class RevisionCounter(StoreOwnedModel):
+    __tablename__ = "revision_counters"
+
+    revision: Mapped[int] = mapped_column(BigInteger, default=0)
+    # Replaced after a backup is restored, which invalidates every cursor.
+    epoch: Mapped[UUID] = mapped_column(default=uuid4)
+    restored_at: Mapped[datetime | None]
+
+
+class SyncRecord(StoreOwnedModel):
+    """The latest serialised form of one record. A null `body` is a tombstone."""
+
+    __tablename__ = "sync_records"
+    __table_args__ = (Index(None, "store_id", "revision"),)
+
+    collection: Mapped[str] = mapped_column(primary_key=True)
+    record_id: Mapped[UUID] = mapped_column(primary_key=True)
+    revision: Mapped[int] = mapped_column(BigInteger)
+    body: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
+    expires_at: Mapped[datetime | None]
+
+
+@dataclass(frozen=True)
+class Collection:
+    """A kind of record that every register of a store holds. `schema` must not expose cost.
+
+    With `retention`, registers stop receiving a record that long after its `created_at`.
+    """
+
+    name: str
+    schema: Schema
+    retention: timedelta | None = None
+
+    def publish(self, record: Any) -> None:
+        """Send `record` to the registers, as it is when the current write transaction commits."""
+        db.session.info["changes"][self, record.id] = record
+
+    def publish_deletion(self, record_id: UUID) -> None:
+        db.session.info["changes"][self, record_id] = None
+
+
+@contextmanager
+def write_transaction(store_id: UUID) -> Iterator[None]:
+    """Run the block under the store's lock, then commit. Make no network call inside it.
+
+    The lock makes commit order equal revision order and serialises balance and refund checks.
+    """
+    # Rows loaded before the lock may have been changed by the previous lock holder.
+    db.session.flush()
+    db.session.expire_all()
+    db.session.info["changes"] = {}
+    try:
+        counter = db.session.get_one(RevisionCounter, store_id, with_for_update=True)
+        yield
+        db.session.flush()
+        _write_sync_records(counter, db.session.info["changes"])
+        db.session.commit()
+    except BaseException:
+        db.session.rollback()
+        raise
+    finally:
+        changes = db.session.info.pop("changes")
+    if changes:
+        schedule_pull_hint(store_id)
+
+
+def predates_restore(store_id: UUID, occurred_at: datetime) -> bool:
+    """Tell whether an operation may have been accepted once already and lost in a restore.
+
+    Registers push such operations again in any order, so a spend may precede its top-up.
+    """
+    restored_at = db.session.get_one(RevisionCounter, store_id).restored_at
+    return restored_at is not None and occurred_at < restored_at
+
+
+def _write_sync_records(
+    counter: RevisionCounter, changes: dict[tuple[Collection, UUID], Any]
+) -> None:
+    if not changes:
+        return
+    rows = []
+    for revision, ((collection, record_id), record) in enumerate(
+        changes.items(), start=counter.revision + 1
+    ):
+        is_expiring = record is not None and collection.retention is not None
+        rows.append(
+            {
+                "store_id": counter.store_id,
+                "collection": collection.name,
+                "record_id": record_id,
+                "revision": revision,
+                "body": None if record is None else collection.schema.dump(record),
+                "expires_at": record.created_at + collection.retention if is_expiring else None,
+            }
+        )
+    db.session.connection().execute(_build_upsert(), rows)
+    counter.revision += len(rows)
+
+
+@cache
+def _build_upsert() -> Insert:
+    statement = insert(SyncRecord)
+    return statement.on_conflict_do_update(
+        constraint="pk_sync_records",
+        set_={name: statement.excluded[name] for name in ("revision", "body", "expires_at")},
+    )

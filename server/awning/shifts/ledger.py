@@ -1,0 +1,51 @@
+"""The cash ledger of each register's drawer."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from awning.extensions import db
+from awning.shifts.models import CashKind, CashMovement, Shift
+from awning.shifts.schemas import SHIFTS
+from awning.stores.context import OperationContext
+
+
+def get_or_open_shift(context: OperationContext) -> Shift:
+    """Return the register's open shift. A new one takes the operation's id, as on the device."""
+    shift = db.session.scalar(
+        select(Shift).filter_by(
+            store_id=context.store_id, register_id=context.register_id, closed_at=None
+        )
+    )
+    if shift is None:
+        shift = Shift(
+            store_id=context.store_id,
+            id=context.operation_id,
+            register_id=context.register_id,
+            opened_by=context.staff_id,
+            opened_at=context.occurred_at,
+            cash_totals={},
+        )
+        db.session.add(shift)
+        SHIFTS.publish(shift)
+    return shift
+
+
+def record_cash(
+    context: OperationContext, shift: Shift, kind: CashKind, amount: int, ref_id: UUID
+) -> None:
+    if amount == 0:
+        return
+    db.session.add(
+        CashMovement(
+            store_id=context.store_id,
+            shift_id=shift.id,
+            kind=kind,
+            amount=amount,
+            ref_id=ref_id,
+            staff_id=context.staff_id,
+            occurred_at=context.occurred_at,
+        )
+    )
+    shift.cash_totals = {**shift.cash_totals, kind.value: shift.cash_totals.get(kind, 0) + amount}
+    SHIFTS.publish(shift)

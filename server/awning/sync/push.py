@@ -1,0 +1,158 @@
+"""Applies operations: one transaction each, at most once per id."""
+
+import hashlib
+import json
+from dataclasses import replace
+from typing import Any
+from uuid import UUID
+
+from flask import current_app
+from marshmallow import ValidationError
+from psycopg.errors import UniqueViolation
+from sqlalchemy.dialects.postgresql import insert
+
+from awning.auth.access import check_role
+from awning.auth.tokens import has_used_register
+from awning.database import get_current_time
+from awning.errors import TRANSIENT_DATABASE_ERRORS, ApiError, build_validation_error
+from awning.extensions import db
+from awning.records import get_record
+from awning.revisions import write_transaction
+from awning.stores.context import Actor, OperationContext, OperationType
+from awning.stores.flags import create_flag
+from awning.stores.models import StaffMember
+from awning.sync.models import OperationResult, Outcome
+from awning.sync.registry import OPERATION_TYPES
+from awning.sync.schemas import OperationSchema
+
+Operation = dict[str, Any]
+
+
+def apply_operations(sender: Actor, operations: list[Operation]) -> list[OperationResult]:
+    return [apply_operation(sender, operation) for operation in operations]
+
+
+def apply_direct_operation(sender: Actor, type_name: str, operation: Operation) -> None:
+    """Apply an operation that came to its own route, where a refusal is an HTTP error."""
+    result = apply_operation(sender, {**operation, "type": type_name, "is_direct": True})
+    if result.error:
+        raise ApiError(**result.error)
+
+
+def apply_operation(sender: Actor, operation: Operation) -> OperationResult:
+    """Return the operation's result. Only a transient database error propagates."""
+    try:
+        with write_transaction(sender.store_id):
+            result = _build_result(sender, operation, Outcome.APPLIED)
+            earlier_result = _insert_result(result)
+            if earlier_result is None:
+                execute_operation(sender, operation)
+            return earlier_result or result
+    except ApiError as error:
+        return _record_rejection(sender, operation, error)
+    except TRANSIENT_DATABASE_ERRORS:
+        raise
+    except Exception as error:
+        if _is_duplicate_id_error(error):
+            message = f"operation id={operation['id']} creates a record whose id exists"
+            return _record_rejection(sender, operation, ApiError(409, "id_in_use", message))
+        current_app.logger.exception("operation id=%s failed", operation["id"])
+        return _record_failure(sender, operation)
+
+
+def execute_operation(sender: Actor, operation: Operation) -> None:
+    """Authorise, validate and handle `operation` inside the caller's write transaction."""
+    operation_type = OPERATION_TYPES.get(operation["type"])
+    if operation_type is None:
+        raise ApiError(422, "unknown_operation", f"type={operation['type']!r} is not supported")
+    context = _authorize_operation(_build_context(sender, operation), operation, operation_type)
+    try:
+        payload = operation_type.schema.load(operation["payload"])
+    except ValidationError as error:
+        raise build_validation_error(error.messages) from None
+    operation_type.handler(context, payload)
+
+
+def _is_duplicate_id_error(error: Exception) -> bool:
+    cause = error.__cause__
+    return isinstance(cause, UniqueViolation) and str(cause.diag.constraint_name).startswith("pk_")
+
+
+def _build_context(sender: Actor, operation: Operation) -> OperationContext:
+    occurred_at = min(operation["occurred_at"], get_current_time())
+    return OperationContext(
+        **vars(sender),
+        operation_id=operation["id"],
+        occurred_at=occurred_at,
+        is_direct=operation["is_direct"],
+    )
+
+
+def _authorize_operation(
+    context: OperationContext, operation: Operation, operation_type: OperationType
+) -> OperationContext:
+    """Return `context` with the operation's author in place of its sender."""
+    author_id: UUID = operation.get("staff_id", context.staff_id)
+    is_author_active = True
+    if author_id != context.staff_id:
+        is_colleague = has_used_register(context.store_id, author_id, context.register_id)
+        if not (operation_type.is_fact and is_colleague):
+            raise ApiError(403, "forbidden", f"operation needs the token of staff_id={author_id}")
+        author = get_record(StaffMember, context.store_id, author_id)
+        is_author_active = author.active
+        context = replace(context, staff_id=author.id, role=author.role)
+
+    if context.is_direct or not operation_type.is_fact:
+        check_role(context.role, operation_type.roles)
+    elif context.role not in operation_type.roles or not is_author_active:
+        details = {"operationType": operation_type.name}
+        create_flag(context, "author_not_permitted", context.operation_id, details)
+    return context
+
+
+def _build_result(sender: Actor, operation: Operation, outcome: Outcome) -> OperationResult:
+    content = json.dumps([operation["type"], operation["payload"]], sort_keys=True)
+    return OperationResult(
+        store_id=sender.store_id,
+        id=operation["id"],
+        payload_hash=hashlib.sha256(content.encode()).hexdigest(),
+        outcome=outcome,
+    )
+
+
+def _insert_result(result: OperationResult) -> OperationResult | None:
+    """Store `result` and return None, or return the answer for an id that is already stored."""
+    names = ("store_id", "id", "payload_hash", "outcome", "error", "replay_data")
+    inserted_id = db.session.connection().scalar(
+        insert(OperationResult).on_conflict_do_nothing().returning(OperationResult.id),
+        {name: getattr(result, name) for name in names},
+    )
+    if inserted_id:
+        return None
+    earlier_result = get_record(OperationResult, result.store_id, result.id)
+    if earlier_result.payload_hash == result.payload_hash:
+        return earlier_result
+    error = ApiError(409, "id_in_use", f"operation id={result.id} was used with another payload")
+    return OperationResult(id=result.id, outcome=Outcome.REJECTED, error=vars(error))
+
+
+def _record_rejection(sender: Actor, operation: Operation, error: ApiError) -> OperationResult:
+    result = _build_result(sender, operation, Outcome.REJECTED)
+    result.error = vars(error)
+    with write_transaction(sender.store_id):
+        return _insert_result(result) or result
+
+
+def _record_failure(sender: Actor, operation: Operation) -> OperationResult:
+    result = _build_result(sender, operation, Outcome.FAILED)
+    result.error = vars(ApiError(500, "operation_failed", "unexpected error; kept for replay"))
+    result.replay_data = {
+        "operation": OperationSchema().dump(operation),
+        "sender": {name: str(value) for name, value in vars(sender).items()},
+    }
+    with write_transaction(sender.store_id):
+        earlier_result = _insert_result(result)
+        if earlier_result is None:
+            details = {"operationType": operation["type"]}
+            create_flag(_build_context(sender, operation), "operation_failed", result.id, details)
+        return earlier_result or result

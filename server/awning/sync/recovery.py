@@ -1,0 +1,64 @@
+"""Operator actions after a bug fix or a database restore."""
+
+from uuid import UUID
+
+from flask import current_app
+from sqlalchemy import func, select, update
+
+from awning.database import get_current_time
+from awning.extensions import db
+from awning.revisions import RevisionCounter, write_transaction
+from awning.stores.context import Actor
+from awning.stores.models import Flag, Role
+from awning.stores.schemas import FLAGS
+from awning.sync.models import OperationResult, Outcome
+from awning.sync.push import execute_operation
+from awning.sync.schemas import OperationSchema
+
+
+def rotate_epochs() -> None:
+    db.session.execute(
+        update(RevisionCounter).values(epoch=func.gen_random_uuid(), restored_at=get_current_time())
+    )
+    db.session.commit()
+
+
+def replay_failed_operations() -> tuple[int, int]:
+    """Apply the failed operations again, oldest first. Return the applied and failed counts."""
+    results = db.session.scalars(
+        select(OperationResult)
+        .where(OperationResult.outcome == Outcome.FAILED)
+        .order_by(OperationResult.received_at)
+    ).all()
+    failed_count = 0
+    for result in results:
+        try:
+            _replay_operation(result)
+        except Exception:
+            current_app.logger.exception("replay of operation id=%s failed", result.id)
+            failed_count += 1
+    return len(results) - failed_count, failed_count
+
+
+def _replay_operation(result: OperationResult) -> None:
+    with write_transaction(result.store_id):
+        if result.replay_data is None:
+            return
+        sender = result.replay_data["sender"]
+        actor = Actor(
+            store_id=result.store_id,
+            staff_id=UUID(sender["staff_id"]),
+            role=Role(sender["role"]),
+            register_id=UUID(sender["register_id"]),
+        )
+        execute_operation(actor, OperationSchema().load(result.replay_data["operation"]))
+        result.outcome = Outcome.APPLIED
+        result.error = None
+        result.replay_data = None
+        flag = db.session.scalars(
+            select(Flag).filter_by(
+                store_id=result.store_id, ref_id=result.id, code="operation_failed"
+            )
+        ).one()
+        flag.is_dismissed = True
+        FLAGS.publish_deletion(flag.id)

@@ -1,0 +1,16 @@
+"""Production entry: `gunicorn wsgi:app`, `celery -A wsgi.celery_app worker` and `flask`."""
+
+import os
+
+from awning.app import create_app
+from awning.config import load_production_config
+from awning.mail import SmtpMailer
+from awning.payments.gateway import load_payment_gateway
+
+config = load_production_config(os.environ)
+app = create_app(
+    config,
+    mailer=SmtpMailer(config["SMTP_URL"], config["SMTP_SENDER"]),
+    payment_gateway=load_payment_gateway(os.environ.get("PAYMENT_GATEWAY")),
+)
+celery_app = app.extensions["celery"]
