@@ -28,6 +28,6 @@ def create_app(database_url: str | None = None) -> Flask:
 
     @app.post("/dev/sign-in-code")
     def pop_sign_in_code() -> dict[str, str | None]:
-        return {"code": mailer.pop_code(request.get_json()["phone"])}
+        return {"code": mailer.pop_code(request.get_json().get("phone"))}
 
     return app

@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, field
+from threading import Condition
 
 from awning.payments.gateway import ChargeResult, ChargeStatus, GatewayError
 
@@ -16,14 +17,23 @@ PAID_BEFORE_REVERSAL = "06"
 
 class FakeMailer:
     def __init__(self) -> None:
-        self.bodies_by_local_part: dict[str, str] = {}
+        self.codes_by_phone: dict[str, str] = {}
+        self.condition = Condition()
 
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
-        self.bodies_by_local_part[recipient.partition("@")[0]] = body
+        with self.condition:
+            self.codes_by_phone[f"+{recipient.partition('@')[0]}"] = re.findall(r"\d{6}", body)[0]
+            self.condition.notify_all()
 
-    def pop_code(self, phone: str) -> str | None:
-        match = re.search(r"\d{6}", self.bodies_by_local_part.pop(phone.removeprefix("+"), ""))
-        return match.group() if match else None
+    def pop_code(self, phone: str | None) -> str | None:
+        """Wait for an unread code of `phone`, or of any phone if it is None."""
+
+        def list_unread_phones() -> list[str]:
+            return [key for key in self.codes_by_phone if phone in (None, key)]
+
+        with self.condition:
+            phones = self.condition.wait_for(list_unread_phones, timeout=5)
+            return self.codes_by_phone.pop(phones[-1]) if phones else None
 
 
 @dataclass

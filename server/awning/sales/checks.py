@@ -55,8 +55,8 @@ def flag_policy_breaches(context: OperationContext, store: Store, sale: Sale) ->
 
 def _check_line_amount(line: SaleLine) -> None:
     exact_amount = line.unit_price * line.qty
-    # A price-embedded scale label fixes the amount, and the qty derived from it is rounded.
-    tolerance = line.unit_price * QTY_STEP + HALF_MINOR_UNIT
+    # A price-embedded scale label fixes the amount, and the derived qty or price is rounded.
+    tolerance = line.unit_price * QTY_STEP + (line.qty + 1) * HALF_MINOR_UNIT
     if not (line.weighed and abs(line.amount - exact_amount) <= tolerance):
         check_amount(f"lines[{line.position}].amount", line.amount, round_amount(exact_amount))
 

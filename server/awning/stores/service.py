@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from babel.numbers import get_territory_currencies
 from sqlalchemy import func, select, update
 
 from awning.database import get_current_time
@@ -18,7 +19,8 @@ def get_store(store_id: UUID) -> Store:
 
 def create_store(owner_user_id: UUID, country: str) -> StaffMember:
     """Add a store that still awaits its details, and return its owner."""
-    store = Store(owner_id=owner_user_id, country=country)
+    currency, *_ = get_territory_currencies(country) or ["USD"]
+    store = Store(owner_id=owner_user_id, country=country, currency=currency)
     db.session.add(store)
     db.session.flush()
     owner = StaffMember(store_id=store.id, user_id=owner_user_id, role=Role.OWNER)

@@ -1,0 +1,8 @@
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+// The browser's barcode decoder ships with the app.
+config.resolver.assetExts.push("wasm");
+config.resolver.blockList = [config.resolver.blockList, /[\\/]\.venv[\\/].*/].flat();
+
+module.exports = config;

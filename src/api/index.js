@@ -1,0 +1,32 @@
+import { io } from "socket.io-client";
+
+import { createAuthApi } from "./auth";
+import { createCatalogApi } from "./catalog";
+import { buildAuthHeaders } from "./client";
+import { createImagesApi } from "./images";
+import { createMembersApi } from "./members";
+import { createPaymentsApi } from "./payments";
+import { createProductsApi } from "./products";
+import { createSalesApi } from "./sales";
+import { createSyncApi } from "./sync";
+
+export function createApi(client) {
+  return {
+    setToken: (token) => Object.assign(client.defaults.headers.common, buildAuthHeaders(token)),
+    /** `getToken` is called for every connection attempt. */
+    connectSocket: (getToken) =>
+      io(client.defaults.baseURL, {
+        transports: ["websocket"],
+        forceNew: true,
+        auth: async (send) => send({ token: await getToken() }),
+      }),
+    auth: createAuthApi(client),
+    catalog: createCatalogApi(client),
+    images: createImagesApi(client),
+    members: createMembersApi(client),
+    payments: createPaymentsApi(client),
+    products: createProductsApi(client),
+    sales: createSalesApi(client),
+    sync: createSyncApi(client),
+  };
+}

@@ -1,0 +1,45 @@
+import { useEffect, useRef, useState } from "react";
+import { TextInput } from "react-native";
+
+import { createScanBuffer } from "../../../hardware/scanner/scanBuffer";
+import { useStyles } from "./styles";
+
+const REFOCUS_INTERVAL_MS = 300;
+
+/** Receives a keyboard scanner through an invisible input that takes the focus when it is free. */
+export default function ScannerInput({ onScan }) {
+  const styles = useStyles();
+  const inputRef = useRef(null);
+  const [buffer] = useState(createScanBuffer);
+
+  useEffect(() => {
+    function claimFocus() {
+      if (!TextInput.State.currentlyFocusedInput()) inputRef.current?.focus();
+    }
+    claimFocus();
+    const timer = setInterval(claimFocus, REFOCUS_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  function handleSubmit({ nativeEvent }) {
+    const code = buffer.consumeText(nativeEvent.text);
+    inputRef.current.clear();
+    if (code) onScan(code);
+  }
+
+  return (
+    <TextInput
+      ref={inputRef}
+      testID="scanner-input"
+      aria-hidden
+      caretHidden
+      autoCapitalize="none"
+      autoCorrect={false}
+      showSoftInputOnFocus={false}
+      submitBehavior="submit"
+      onChangeText={buffer.observeText}
+      onSubmitEditing={handleSubmit}
+      style={styles.input}
+    />
+  );
+}

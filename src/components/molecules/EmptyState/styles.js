@@ -1,0 +1,12 @@
+import { createStyles } from "../../../theme";
+
+export const useStyles = createStyles(({ spacing }) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.lg,
+    padding: spacing.xl,
+  },
+  text: { maxWidth: 320 },
+}));

@@ -1,0 +1,25 @@
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+
+import { createApi } from "./api";
+import { network } from "./hardware/network";
+import { createScanner } from "./hardware/scanner/scanner";
+import { tokenStorage } from "./storage/tokenStorage";
+
+/** Builds the real services of `App` on an HTTP client. Only the entry points call this. */
+export function createServices(httpClient) {
+  const api = createApi(httpClient);
+  return {
+    api,
+    catalog: { lookup: api.catalog.lookUpBarcode },
+    payments: {
+      charge: api.payments.createCharge,
+      query: api.payments.queryCharge,
+      cancel: api.payments.cancelCharge,
+    },
+    storage: createAsyncStorage("awning"),
+    tokenStorage,
+    network,
+    scanner: createScanner(),
+    clock: { now: Date.now },
+  };
+}

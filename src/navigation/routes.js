@@ -1,0 +1,42 @@
+import { checkoutRoutes } from "../screens/checkout/routes";
+import { productRoutes } from "../screens/products/routes";
+import { saleRoutes } from "../screens/sales/routes";
+import { settingsRoutes } from "../screens/settings/routes";
+import { syncRoutes } from "../screens/sync/routes";
+
+/**
+ * A route is `{name, component}`, with an optional `permission` and, for a drawer entry, an
+ * optional `Badge` component. Its title is the translation `routes.<name>`.
+ */
+export const ROUTES = [
+  ...checkoutRoutes,
+  ...saleRoutes,
+  ...productRoutes,
+  ...settingsRoutes,
+  ...syncRoutes,
+];
+
+// Route name -> Ionicons name, in display order.
+export const TAB_ICONS = {
+  Checkout: "cart",
+  Sales: "receipt",
+  Products: "cube",
+  Members: "people",
+  Reports: "stats-chart",
+};
+
+export const DRAWER_ICONS = {
+  Intakes: "document-text",
+  StockAlerts: "notifications",
+  StockRecords: "clipboard",
+  Promotions: "pricetags",
+  PosterStudio: "color-palette",
+  Shift: "cash",
+  Settings: "settings",
+  Help: "help-buoy",
+};
+
+/** Returns the `routes` that `icons` names, in its order. */
+export function selectRoutes(routes, icons) {
+  return Object.keys(icons).flatMap((name) => routes.filter((route) => route.name === name));
+}

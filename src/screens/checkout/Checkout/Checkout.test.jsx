@@ -1,0 +1,252 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { useCameraPermissions } from "expo-camera";
+
+import {
+  buildMember,
+  buildProduct,
+  buildPromotion,
+  buildStockLevel,
+  buildUnit,
+  buildVariant,
+} from "../../../../test/builders";
+import { fillField, pressButton, renderApp } from "../../../../test/renderApp";
+
+const BARCODE = "725272730706";
+
+async function renderCart({ product = buildProduct(), records, ...options } = {}) {
+  const app = await renderApp({ records: { products: [product], ...records }, ...options });
+  await app.scanCode(BARCODE);
+  return app;
+}
+
+const getPayButton = () => screen.getByRole("button", { name: /^Pay/ });
+
+async function changePrice(text) {
+  await pressButton(/^Tea/);
+  await fillField("Price", text);
+  await pressButton("Save");
+}
+
+test("prompts an empty store to scan", async () => {
+  await renderApp();
+
+  expect(screen.getByText("Scan to add first product")).toBeOnTheScreen();
+});
+
+test("keeps two scans apart when the scanner input is not cleared between them", async () => {
+  await renderApp({ records: { products: [buildProduct()] } });
+  const input = screen.getByTestId("scanner-input", { includeHiddenElements: true });
+
+  for (const text of [BARCODE, BARCODE + BARCODE]) {
+    await act(async () => input.props.onSubmitEditing({ nativeEvent: { text } }));
+  }
+
+  expect(getPayButton()).toHaveTextContent(/\$5\.00/);
+});
+
+test("sells a product found by name", async () => {
+  await renderApp({ records: { products: [buildProduct({ name: "Crème fraîche" })] } });
+
+  await fillField("Scan or search", "creme");
+  await pressButton(/^Crème/);
+
+  expect(getPayButton()).toHaveTextContent(/\$2\.50/);
+});
+
+test("prices a typed weight", async () => {
+  await renderCart({ product: buildProduct({ weighed: true, mainUnit: "kg", price: 1200 }) });
+
+  await fillField("Weight", "0,750");
+  await pressButton(/^Add to cart/);
+
+  expect(getPayButton()).toHaveTextContent(/\$9\.00/);
+});
+
+test("asks for the price of a product that has none", async () => {
+  await renderCart({ product: buildProduct({ price: 0 }) });
+
+  expect(screen.getByText("This product has no fixed price.")).toBeOnTheScreen();
+});
+
+test("sells the chosen variant at its own price", async () => {
+  const variants = [
+    buildVariant({ attrs: { size: "S" } }),
+    buildVariant({ attrs: { size: "XL" }, price: 900 }),
+  ];
+  await renderApp({ records: { products: [buildProduct({ variants })] } });
+
+  await pressButton("Browse products");
+  await pressButton(/^Tea/);
+  await pressButton(/^XL/);
+
+  expect(getPayButton()).toHaveTextContent(/\$9\.00/);
+});
+
+test("switches a line to the secondary unit", async () => {
+  await renderCart({ product: buildProduct({ unitConversions: [buildUnit({ price: 2400 })] }) });
+
+  await pressButton(/^Tea/);
+  await pressButton("box of 12", "radio");
+  await pressButton("Save");
+
+  expect(getPayButton()).toHaveTextContent(/\$24\.00/);
+});
+
+test("sells a custom amount", async () => {
+  await renderApp();
+
+  await pressButton("Browse products");
+  await pressButton("Custom amount");
+  await fillField("Amount", "4.40");
+  await pressButton("Add to cart");
+
+  expect(getPayButton()).toHaveTextContent(/\$4\.40/);
+});
+
+test("refuses a quick-add price of abc", async () => {
+  const { scanCode } = await renderApp();
+  await scanCode(BARCODE);
+
+  await fillField("Price", "abc");
+  await pressButton("Save and add to cart");
+
+  expect(screen.getByText("Enter a number with up to 2 decimals.")).toBeOnTheScreen();
+});
+
+test("hides the quick-add cost from a cashier", async () => {
+  const { scanCode } = await renderApp({ role: "cashier" });
+
+  await scanCode(BARCODE);
+
+  expect(screen.getByLabelText("Price")).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Cost (optional)")).toBeNull();
+});
+
+test("names a barcode with a wrong check digit", async () => {
+  const { scanCode } = await renderApp();
+
+  await scanCode("6901234567891");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/6901234567891 isn't a valid barcode/);
+});
+
+test("restores a removed line with Undo", async () => {
+  await renderCart();
+  await pressButton("One less: Tea");
+
+  await pressButton("Undo");
+
+  expect(getPayButton()).toHaveTextContent(/\$2\.50/);
+});
+
+test("warns when the cart exceeds the counted stock", async () => {
+  const product = buildProduct();
+  await renderCart({ product, records: { stockLevels: [buildStockLevel(product, 1)] } });
+
+  await pressButton("One more: Tea");
+
+  expect(screen.getByText("Only 1 in stock")).toBeOnTheScreen();
+});
+
+test("hints at the units that complete a promotion", async () => {
+  const product = buildProduct();
+
+  await renderCart({
+    product,
+    records: { promotions: [buildPromotion({ productIds: [product.id] })] },
+  });
+
+  expect(screen.getByText("Add 2 more to get one free")).toBeOnTheScreen();
+});
+
+test("starts a scheduled promotion on time while offline", async () => {
+  const product = buildProduct();
+  const startsAt = "2027-01-15T12:00:00.300Z";
+  const promotion = buildPromotion({
+    type: "timed_discount",
+    params: { discountPct: 20 },
+    productIds: [product.id],
+    startsAt,
+  });
+  const { server, setOnline } = await renderCart({ product, records: { promotions: [promotion] } });
+  await setOnline(false);
+
+  server.clock.time = Date.parse(startsAt);
+
+  expect(await screen.findByText("20% off")).toBeOnTheScreen();
+});
+
+test("applies the level discount of the chosen member", async () => {
+  const memberLevels = [{ id: "gold", name: "Gold", minSpend: 0, discountPct: 10 }];
+  await renderCart({ records: { members: [buildMember()], memberLevels } });
+
+  await pressButton("Add member");
+  await pressButton(/Mei Lin/);
+
+  expect(getPayButton()).toHaveTextContent(/\$2\.25/);
+});
+
+test("lets a cashier correct the reference price of an unsold catalog product", async () => {
+  const { server } = await renderCart({
+    role: "cashier",
+    product: buildProduct({ catalogRef: "usda" }),
+  });
+
+  await changePrice("1.80");
+
+  expect(server.listRecords("products")[0].price).toBe(180);
+});
+
+test("offers an owner to keep a changed price", async () => {
+  const { server } = await renderCart();
+  await changePrice("2.80");
+
+  await pressButton("Keep this price");
+
+  expect(server.listRecords("products")[0].price).toBe(280);
+});
+
+test("takes a manual discount off the total", async () => {
+  await renderCart();
+
+  await pressButton("Discount");
+  await fillField("Percent off", "10");
+  await pressButton("Apply discount");
+
+  expect(getPayButton()).toHaveTextContent(/\$2\.25/);
+});
+
+test("resumes a held cart", async () => {
+  await renderCart();
+  await pressButton("Hold");
+
+  await pressButton("Held 1");
+  await pressButton(/Tea/);
+
+  expect(getPayButton()).toHaveTextContent(/\$2\.50/);
+});
+
+test("counts a code that stays in front of the camera once", async () => {
+  await renderApp({ records: { products: [buildProduct()] } });
+  await pressButton("Scan with the camera");
+  const camera = screen.UNSAFE_getByType("CameraView");
+
+  await act(async () =>
+    [1, 2, 3].forEach(() => fireEvent(camera, "barcodeScanned", { data: BARCODE })),
+  );
+
+  expect(getPayButton()).toHaveTextContent(/\$2\.50/);
+});
+
+test("offers typing when the camera is denied", async () => {
+  useCameraPermissions.mockReturnValue([
+    { status: "denied", canAskAgain: false },
+    jest.fn(),
+    jest.fn(),
+  ]);
+  await renderApp();
+
+  await pressButton("Scan with the camera");
+
+  expect(screen.getByText(/Allow it, or type the barcode/)).toBeOnTheScreen();
+});

@@ -1,0 +1,71 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+
+import Stack from "../../../../components/atoms/Stack/Stack";
+import Banner from "../../../../components/molecules/Banner/Banner";
+import EmptyState from "../../../../components/molecules/EmptyState/EmptyState";
+import { useCartTotals } from "../../../../hooks/useCartTotals";
+import { useFormatters } from "../../../../hooks/useFormatters";
+import { useCartState, useScanState, useSyncData } from "../../../../hooks/useRegister";
+import CartActions from "./CartActions";
+import CartFooter from "./CartFooter";
+import CartLines from "./CartLines";
+import { useStyles } from "./styles";
+
+/** The cart above its totals. On a phone, `replacement` takes the place of the lines. */
+function CartPanel({ replacement }) {
+  const cart = useCartState((state) => state.cart);
+  const totals = useCartTotals(cart);
+  return (
+    <>
+      <Stack isFlexible gap="none">
+        {replacement || <CartContents cart={cart} totals={totals} />}
+      </Stack>
+      <CartFooter cart={cart} totals={totals} />
+    </>
+  );
+}
+
+function CartContents({ cart, totals }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatMoney } = useFormatters();
+  const isLookingUp = useScanState((scans) => scans.lookupCount > 0);
+  const hasProducts = useSyncData((data) => data.records.products.size > 0);
+  const { exchange } = cart;
+
+  return (
+    <>
+      <Stack gap="xs" style={styles.top}>
+        {cart.pendingOperationId && (
+          <Banner icon="time-outline" message={t("errors.cart_frozen")} />
+        )}
+        {exchange && (
+          <Banner
+            tone="info"
+            icon="swap-horizontal"
+            message={t("checkout.exchangeBanner", {
+              number: exchange.sale.number,
+              amount: formatMoney(exchange.refund.amount),
+            })}
+          />
+        )}
+        <CartActions />
+        {isLookingUp && (
+          <Banner tone="info" icon="search-outline" message={t("checkout.lookingUp")} />
+        )}
+      </Stack>
+      {cart.lines.length > 0 ? (
+        <CartLines cart={cart} totals={totals} />
+      ) : (
+        <EmptyState
+          icon="barcode-outline"
+          title={t(hasProducts ? "checkout.emptyTitle" : "checkout.firstProductTitle")}
+          message={t(hasProducts ? "checkout.emptyMessage" : "checkout.firstProductMessage")}
+        />
+      )}
+    </>
+  );
+}
+
+export default memo(CartPanel);

@@ -1,0 +1,25 @@
+import { createStyles } from "../../../../theme";
+
+export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
+  top: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  line: { padding: spacing.md, backgroundColor: colors.card },
+  latestLine: { backgroundColor: colors.brandTint },
+  lineDetails: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: "flex-start",
+    justifyContent: "center",
+    gap: spacing.xxs,
+  },
+  weight: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.control,
+    backgroundColor: colors.screen,
+  },
+  lineAmounts: { minWidth: 60 },
+  struck: { textDecorationLine: "line-through" },
+}));

@@ -1,0 +1,77 @@
+import { useTranslation } from "react-i18next";
+import { object } from "yup";
+
+import Row from "../../../../components/atoms/Row/Row";
+import Banner from "../../../../components/molecules/Banner/Banner";
+import FormField from "../../../../components/molecules/FormField/FormField";
+import SwitchRow from "../../../../components/molecules/SwitchRow/SwitchRow";
+import { createAmountField, createTextField } from "../../../../domain/formFields";
+import { listNicheUnits } from "../../../../domain/niches";
+import { useAppForm } from "../../../../hooks/useAppForm";
+import { usePermission, useRegister, useStoreSettings } from "../../../../hooks/useRegister";
+import { quickAddProduct } from "../../../../state/scanning";
+import FormSheet from "../../../shared/FormSheet";
+import MoneyField from "../../../shared/MoneyField";
+
+export default function QuickAddSheet({ prompt, onClose }) {
+  const { barcode, name = "", catalogRef = null, qty, isLookupSkipped } = prompt;
+  const { t } = useTranslation();
+  const register = useRegister();
+  const { currencyDecimals, category } = useStoreSettings();
+  const canSeeCost = usePermission("manageStock");
+
+  const form = useAppForm({
+    schema: object({
+      name: createTextField(),
+      price: createAmountField(currencyDecimals, { isPositive: true }),
+      cost: createAmountField(currencyDecimals, { isRequired: false, extraPlaces: 2 }),
+    }),
+    defaultValues: { name, price: "", cost: "", weighed: false },
+    async onSubmit(values) {
+      const mainUnit = values.weighed ? "kg" : listNicheUnits(category)[0];
+      await quickAddProduct(register, { ...values, mainUnit, barcode, catalogRef, qty });
+      onClose();
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t("checkout.quickAdd")}
+      subtitle={barcode && t("checkout.barcode", { barcode })}
+      submitLabel={t("checkout.saveAndAdd")}
+      onClose={onClose}
+    >
+      {isLookupSkipped && (
+        <Banner icon="cloud-offline-outline" message={t("checkout.catalogUnavailable")} />
+      )}
+      <FormField
+        autoFocus={!name}
+        form={form}
+        name="name"
+        label={t("common.name")}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("price")}
+      />
+      <Row gap="md" align="flex-start">
+        <MoneyField
+          isFlexible
+          autoFocus={Boolean(name)}
+          form={form}
+          name="price"
+          label={t(form.watch("weighed") ? "checkout.pricePerKg" : "common.price")}
+          onSubmitEditing={form.submitForm}
+        />
+        {canSeeCost && (
+          <MoneyField isFlexible form={form} name="cost" label={t("checkout.optionalCost")} />
+        )}
+      </Row>
+      <FormField
+        form={form}
+        name="weighed"
+        component={SwitchRow}
+        label={t("checkout.soldByWeight")}
+      />
+    </FormSheet>
+  );
+}

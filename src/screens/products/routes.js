@@ -1,0 +1,3 @@
+import ProductsScreen from "./Products";
+
+export const productRoutes = [{ name: "Products", component: ProductsScreen }];

@@ -1,0 +1,3 @@
+import SettingsScreen from "./Settings";
+
+export const settingsRoutes = [{ name: "Settings", component: SettingsScreen }];

@@ -1,0 +1,3 @@
+import SyncScreen from "./Sync";
+
+export const syncRoutes = [{ name: "Sync", component: SyncScreen }];

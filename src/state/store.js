@@ -1,0 +1,49 @@
+import { v4 as generateId } from "uuid";
+
+import { AppError, isConnectionError } from "../domain/errors";
+import { SALE_COUNTER_KEY } from "./completeSale";
+import { enqueueOperations } from "./operations";
+
+/** Gives a new store its `settings` and its starter `categories`. */
+export function setUpStore(register, settings, categories) {
+  return enqueueOperations(register, [
+    { type: "store.update", payload: settings },
+    ...categories.map((category) => ({
+      type: "category.save",
+      payload: { id: generateId(), ...category },
+    })),
+  ]);
+}
+
+/** Throws unless everything on this device has reached the server. */
+export function checkCanSignOut(register) {
+  const count = register.data.getState().outbox.length;
+  if (count > 0) {
+    throw new AppError("unsynced_changes", `outbox has ${count} operations`, {
+      details: { count },
+    });
+  }
+  const { cart, heldCarts } = register.cart.getState();
+  if ([cart, ...heldCarts].some(({ tenders }) => tenders.length > 0)) {
+    throw new AppError("cart_has_payments", "a cart holds tenders of an unfinished sale");
+  }
+}
+
+/** Revokes the token if the server is reachable, and erases the store from this device. */
+export async function signOut(register) {
+  checkCanSignOut(register);
+  const { storage } = register;
+  register.closeRegister();
+  try {
+    await register.services.api.auth.signOut();
+  } catch (error) {
+    if (!isConnectionError(error) && error.status !== 401) throw error;
+  } finally {
+    await storage.runExclusive(async () => {
+      // The counter stays, because the register keeps its number.
+      const keys = await storage.listKeys();
+      await storage.removeKeys(keys.filter((key) => key !== SALE_COUNTER_KEY));
+    });
+    await register.app.session.getState().endSession({ isExpired: false });
+  }
+}

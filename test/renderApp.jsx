@@ -1,0 +1,38 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+import App from "../src/App";
+import { createDevice, createServer, signInDevice } from "./device";
+
+/**
+ * Renders the whole app against a fake server, signed in as `role`, at the deep link `path`.
+ * The other options are those of `createServer` and `createDevice`.
+ */
+export async function renderApp({ path = "", role, ...options } = {}) {
+  const device = createDevice(createServer(options), options);
+  await signInDevice(device, role);
+  await renderDevice(device, path);
+  return {
+    ...device,
+    setOnline: (isOnline) => act(async () => device.setOnline(isOnline)),
+    scanCode: (code) => act(async () => device.services.scanner.emitScan(code)),
+  };
+}
+
+export async function renderDevice(device, path = "") {
+  Linking.getInitialURL.mockResolvedValue(`awning://${path}`);
+  render(<App services={device.services} />);
+  await act(async () => {});
+  await screen.findAllByRole("heading");
+}
+
+/** Presses the frontmost control named `name`: a sheet's comes after the screen's. */
+export async function pressButton(name, role = "button") {
+  const controls = await screen.findAllByRole(role, { name });
+  await act(async () => fireEvent.press(controls.at(-1)));
+}
+
+export async function fillField(label, text) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, text));
+}

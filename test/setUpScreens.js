@@ -1,0 +1,33 @@
+import "react-native-gesture-handler/jestSetup";
+
+import { configure } from "@testing-library/react-native";
+
+configure({ asyncUtilTimeout: 15_000 });
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => "Swipeable");
+jest.mock("@shopify/flash-list", () => ({ FlashList: require("./PlainList").default }));
+jest.mock("@expo/vector-icons/Ionicons", () =>
+  Object.assign(() => null, { loadFont: async () => {} }),
+);
+jest.mock("expo-audio", () => {
+  const player = { play() {}, seekTo() {} };
+  return { useAudioPlayer: () => player };
+});
+jest.mock("expo-camera", () => ({
+  CameraView: "CameraView",
+  useCameraPermissions: jest.fn(() => [{ status: "granted", granted: true }, jest.fn(), jest.fn()]),
+}));
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageCode: "en", regionCode: "US", currencyCode: "USD" }],
+  getCalendars: () => [{ timeZone: "America/Chicago" }],
+}));
