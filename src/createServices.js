@@ -1,6 +1,7 @@
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 
 import { createApi } from "./api";
+import { createAiService } from "./api/ai";
 import { network } from "./hardware/network";
 import { createScanner } from "./hardware/scanner/scanner";
 import { tokenStorage } from "./storage/tokenStorage";
@@ -16,6 +17,7 @@ export function createServices(httpClient) {
       query: api.payments.queryCharge,
       cancel: api.payments.cancelCharge,
     },
+    ai: createAiService(api),
     storage: createAsyncStorage("awning"),
     tokenStorage,
     network,

@@ -19,6 +19,11 @@ jest.mock("@shopify/flash-list", () => ({ FlashList: require("./PlainList").defa
 jest.mock("@expo/vector-icons/Ionicons", () =>
   Object.assign(() => null, { loadFont: async () => {} }),
 );
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-audio", () => {
   const player = { play() {}, seekTo() {} };
   return { useAudioPlayer: () => player };

@@ -1,9 +1,16 @@
 from flask import Flask
 from flask_smorest import Api
 
+from awning.alerts.routes import blueprint as alerts_blueprint
 from awning.auth.routes import blueprint as auth_blueprint
+from awning.catalog.commands import commands as catalog_commands
 from awning.catalog.routes import blueprint as catalog_blueprint
 from awning.images.routes import blueprint as images_blueprint
+from awning.imports.commands import commands as imports_commands
+from awning.imports.routes import blueprint as imports_blueprint
+from awning.intakes.commands import commands as intakes_commands
+from awning.intakes.routes import blueprint as intakes_blueprint
+from awning.inventory.routes import blueprint as inventory_blueprint
 from awning.members.routes import blueprint as members_blueprint
 from awning.payments.routes import blueprint as payments_blueprint
 from awning.products.routes import blueprint as products_blueprint
@@ -25,7 +32,14 @@ def register_blueprints(app: Flask, api: Api) -> None:
     api.register_blueprint(payments_blueprint)
     api.register_blueprint(sales_blueprint)
     api.register_blueprint(refunds_blueprint)
+    api.register_blueprint(imports_blueprint)
+    api.register_blueprint(inventory_blueprint)
+    api.register_blueprint(intakes_blueprint)
+    api.register_blueprint(alerts_blueprint)
     api.register_blueprint(sync_blueprint)
     api.spec.components.schema("OperationPayloads", schema=OperationPayloadsSchema)
 
+    app.cli.add_command(catalog_commands)
+    app.cli.add_command(imports_commands)
+    app.cli.add_command(intakes_commands)
     app.cli.add_command(sync_commands)

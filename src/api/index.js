@@ -8,6 +8,10 @@ import { createMembersApi } from "./members";
 import { createPaymentsApi } from "./payments";
 import { createProductsApi } from "./products";
 import { createSalesApi } from "./sales";
+import { createImportsApi } from "./imports";
+import { createInventoryApi } from "./inventory";
+import { createIntakesApi } from "./intakes";
+import { createAlertsApi } from "./alerts";
 import { createSyncApi } from "./sync";
 
 export function createApi(client) {
@@ -15,7 +19,7 @@ export function createApi(client) {
     setToken: (token) => Object.assign(client.defaults.headers.common, buildAuthHeaders(token)),
     /** `getToken` is called for every connection attempt. */
     connectSocket: (getToken) =>
-      io(client.defaults.baseURL, {
+      io(client.defaults.baseURL || "/", {
         transports: ["websocket"],
         forceNew: true,
         auth: async (send) => send({ token: await getToken() }),
@@ -27,6 +31,10 @@ export function createApi(client) {
     payments: createPaymentsApi(client),
     products: createProductsApi(client),
     sales: createSalesApi(client),
+    imports: createImportsApi(client),
+    inventory: createInventoryApi(client),
+    intakes: createIntakesApi(client),
+    alerts: createAlertsApi(client),
     sync: createSyncApi(client),
   };
 }

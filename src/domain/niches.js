@@ -52,7 +52,7 @@ const GENERAL_UNITS = ["piece", "set", "pack", "box"];
 /** Retail niches, each with its starter categories and its usual units, the default first. */
 export const NICHES = {
   supermarket: {
-    categories: ["drinks", "snacks", "pantry", "dairy", "fruit", "vegetables", "household"],
+    categories: ["pantry", "drinks", "snacks", "dairy", "fruit", "vegetables", "household"],
     units: GROCERY_UNITS,
   },
   convenience: { categories: ["drinks", "snacks", "pantry", "household"], units: GROCERY_UNITS },

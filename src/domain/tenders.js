@@ -1,6 +1,6 @@
 import { roundToIncrement, sumAmounts } from "./money";
 
-const BANKNOTE_STEPS = [1, 5, 10, 50, 100, 500, 1000, 5000, 10000, 50000, 100000, 500000];
+const BANKNOTE_STEPS = [1, 5, 10, 20, 50, 100, 500, 1000, 5000, 10000, 50000, 100000, 500000];
 const QUICK_AMOUNT_COUNT = 3;
 
 /** Returns the round amounts above `dueAmount` that a customer is likely to hand over. */

@@ -2,6 +2,12 @@ import { checkoutRoutes } from "../screens/checkout/routes";
 import { productRoutes } from "../screens/products/routes";
 import { saleRoutes } from "../screens/sales/routes";
 import { settingsRoutes } from "../screens/settings/routes";
+import { hardwareRoutes } from "../screens/hardware/routes";
+import { stockRoutes } from "../screens/stock/routes";
+import { importRoutes } from "../screens/imports/routes";
+import { memberRoutes } from "../screens/members/routes";
+import { promotionRoutes } from "../screens/promotions/routes";
+import { refundRoutes } from "../screens/refunds/routes";
 import { syncRoutes } from "../screens/sync/routes";
 
 /**
@@ -13,6 +19,12 @@ export const ROUTES = [
   ...saleRoutes,
   ...productRoutes,
   ...settingsRoutes,
+  ...hardwareRoutes,
+  ...stockRoutes,
+  ...importRoutes,
+  ...memberRoutes,
+  ...promotionRoutes,
+  ...refundRoutes,
   ...syncRoutes,
 ];
 

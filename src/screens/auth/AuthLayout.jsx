@@ -11,6 +11,9 @@ import { useIsKeyboardOpen } from "../../hooks/useIsKeyboardOpen";
 import { useLayout, useTheme } from "../../theme";
 import { useStyles } from "./styles";
 
+// On a phone the sheet covers the lower half, so the gradient completes above it.
+const HERO_GRADIENT_END = { x: 1, y: 0.35 };
+
 /** The gradient hero with the logo, above a sheet that holds a form and its `footer`. */
 export default function AuthLayout({ title, message, footer, hasHero = true, children }) {
   const { t } = useTranslation();
@@ -20,7 +23,11 @@ export default function AuthLayout({ title, message, footer, hasHero = true, chi
   const isKeyboardOpen = useIsKeyboardOpen();
 
   return (
-    <LinearGradient {...gradient} style={styles.background}>
+    <LinearGradient
+      {...gradient}
+      end={isWide ? gradient.end : HERO_GRADIENT_END}
+      style={styles.background}
+    >
       <KeyboardSafeView style={isWide && styles.centered}>
         <SafeAreaView edges={["top"]} style={[styles.hero, !isWide && styles.growingHero]}>
           {hasHero && !isKeyboardOpen && (

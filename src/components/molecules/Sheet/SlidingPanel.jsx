@@ -32,6 +32,8 @@ export default function SlidingPanel({ isTall, onClose, children }) {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
+        // An unclipped container cannot be scrolled by a field that takes the focus early.
+        detached
         enablePanDownToClose
         enableOverDrag={false}
         enableContentPanningGesture={false}
