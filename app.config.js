@@ -12,7 +12,13 @@ module.exports = {
   version: require("./package.json").version,
   icon: "./src/assets/icon.png",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: "app.awning.register", supportsTablet: true },
+  ios: {
+    bundleIdentifier: "app.awning.register",
+    supportsTablet: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription: "Awning connects to printers and scales on your network.",
+    },
+  },
   android: {
     package: "app.awning.register",
     // A restored copy would share this register's number and its unsent sales.
@@ -42,6 +48,13 @@ module.exports = {
         cameraPermission: CAMERA_PERMISSION,
         photosPermission: "Awning uses the photos you choose for products, deliveries and help.",
         microphonePermission: false,
+      },
+    ],
+    [
+      "react-native-ble-plx",
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission: "Awning uses Bluetooth to connect to your printers and scale.",
       },
     ],
     [

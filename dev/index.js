@@ -8,6 +8,7 @@ import App from "../src/App";
 import { createServices } from "../src/createServices";
 import { i18n } from "../src/i18n";
 import DevicePanel from "./DevicePanel";
+import { createFakeHardware } from "./fakes/hardware";
 import { createNetworkSwitch } from "./fakes/networkSwitch";
 
 // A phone reaches the API on the computer that serves its bundle. Browser tests set the global.
@@ -17,6 +18,7 @@ const httpClient = createHttpClient(globalThis.AWNING_API_URL ?? `http://${host}
 const realServices = createServices(httpClient);
 const services = {
   ...realServices,
+  ...createFakeHardware(realServices.clock),
   network: createNetworkSwitch(realServices.network, httpClient),
 };
 

@@ -1,12 +1,20 @@
+import { createInstance } from "i18next";
 import { createStore } from "zustand/vanilla";
 
+import { createFakeHardware } from "../dev/fakes/hardware";
 import { createFakeServer } from "../dev/fakes/server";
 import { createScanner } from "../src/hardware/scanner/scanner";
+import { BUNDLES } from "../src/i18n/bundles";
 import { loadAppState } from "../src/state/appState";
 import { NOW } from "./builders";
 import { createMemoryStorage } from "./memoryStorage";
 
 export const PHONE = "+12025550101";
+
+// The app's own instance imports a native module, which tests in plain Node cannot load.
+export const i18n = createInstance();
+i18n.init({ lng: "en", resources: {}, interpolation: { escapeValue: false } });
+for (const bundle of BUNDLES.en) i18n.addResourceBundle("en", "translation", bundle, true);
 
 /** A fake server on a fixed clock, with the `store` settings and `records` by collection. */
 export function createServer({ store, records = {} } = {}) {
@@ -42,6 +50,8 @@ export function createDevice(server, { api: endpoints = {}, services = {} } = {}
       storage: createMemoryStorage(),
       tokenStorage: createMemoryStorage(),
       scanner: createScanner(),
+      ...createFakeHardware(server.clock),
+      i18n,
       clock: server.clock,
       network,
       ...services,

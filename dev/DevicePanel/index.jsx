@@ -10,6 +10,7 @@ import ScrollBody from "../../src/components/molecules/ScrollBody/ScrollBody";
 import SwitchRow from "../../src/components/molecules/SwitchRow/SwitchRow";
 import { useServices } from "../../src/hooks/useApp";
 import AccountControls from "./AccountControls";
+import HardwareControls from "./HardwareControls";
 import ScannerControls from "./ScannerControls";
 import { useStyles } from "./styles";
 
@@ -52,6 +53,7 @@ export default function DevicePanel({ httpClient }) {
         />
         <AccountControls httpClient={httpClient} onSignedIn={closePanel} />
         <ScannerControls onScanned={closePanel} />
+        <HardwareControls />
       </ScrollBody>
     </SafeAreaView>
   );

@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { createStyles } from "../../src/theme";
 
 export const useStyles = createStyles(({ colors, radius, shadows }) => ({
@@ -14,6 +16,11 @@ export const useStyles = createStyles(({ colors, radius, shadows }) => ({
     backgroundColor: colors.text,
   },
   grip: { width: 2, height: 24, borderRadius: radius.pill, backgroundColor: colors.card },
+  printout: {
+    fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }),
+    fontSize: 12,
+    lineHeight: 16,
+  },
   panel: {
     position: "absolute",
     top: 0,

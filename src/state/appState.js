@@ -1,5 +1,6 @@
 import { checkFormatVersion } from "../storage/formatVersion";
 import { createJsonStorage } from "../storage/jsonStorage";
+import { loadDeviceStore } from "./devices";
 import { createNoticeStore } from "./notices";
 import { loadPersistentStore } from "./persistentStore";
 import { loadSessionStore } from "./session";
@@ -15,6 +16,7 @@ export async function loadAppState(services) {
     initialState: { language: "system", appearance: "system" },
     onError: notices.getState().showError,
   });
+  const devices = await loadDeviceStore(deviceStorage, notices.getState().showError);
   const session = await loadSessionStore(services, deviceStorage);
-  return { services, deviceStorage, notices, preferences, session };
+  return { services, deviceStorage, notices, preferences, devices, session };
 }

@@ -6,6 +6,7 @@ import { needsServer } from "../domain/tenders";
 import { createTaskQueue } from "../storage/taskQueue";
 import { CART_KEY, checkNotFrozen, getCart } from "./cart";
 import { enqueueOperations, requireOnline } from "./operations";
+import { prepareSaleJob } from "./receipts";
 import { buildSaleOperation } from "./saleOperation";
 import { selectIsOnline } from "./selectors";
 
@@ -17,8 +18,8 @@ const runCompletion = createTaskQueue();
  * Turns the current cart into a sale at `totals`, the prices on screen. `finalTender` is
  * `{method, amount, change, cashRounding}`, or null when the cart's tenders already cover it.
  *
- * The operation, the sale counter and the next cart are saved in one transaction. A sale that
- * needs the server's consent freezes the cart instead, until `watchFrozenCarts` has the answer.
+ * The operation, the sale counter, the next cart and the print job are saved in one transaction.
+ * A sale that needs the server's consent freezes the cart until `watchFrozenCarts` has the answer.
  */
 export function completeSale(register, totals, finalTender = null) {
   return runCompletion(async () => {
@@ -44,12 +45,17 @@ async function saveSale(register, totals, finalTender) {
   const cartChange = operation.isDirect
     ? { cart: { ...cart, pendingOperationId: operation.id } }
     : { cart: createCart(), completedSaleId: sale.id };
+  const printJob = prepareSaleJob(register, sale.id, operation.id);
   await enqueueOperations(register, [operation], {
     values: {
       [SALE_COUNTER_KEY]: counter,
       [CART_KEY]: { ...register.cart.getState(), ...cartChange },
+      ...printJob?.values,
     },
-    onSaved: () => register.cart.setState(cartChange),
+    onSaved() {
+      printJob?.onSaved();
+      register.cart.setState(cartChange);
+    },
   });
 }
 

@@ -4,7 +4,10 @@ import { createBarcodeIndex } from "../domain/barcodes/barcodeIndex";
 import { createJsonStorage } from "../storage/jsonStorage";
 import { createSyncEngine } from "../sync/syncEngine";
 import { loadCartStore } from "./cart";
+import { watchDevices } from "./devices";
 import { watchFrozenCarts } from "./frozenCarts";
+import { loadPrintStores, watchPrintQueue } from "./printQueue";
+import { watchSaleJobs } from "./receipts";
 import { createScanStore } from "./scanning";
 import { selectStore } from "./selectors";
 import { createQueryClient, watchServerQueries } from "./serverQueries";
@@ -45,6 +48,7 @@ export async function openRegister(app) {
     data,
     status,
     cart: await loadCartStore(storage, notices.getState().showError),
+    ...(await loadPrintStores(storage, notices.getState().showError)),
     queryClient: createQueryClient(),
     scans: createScanStore(),
     socket: services.api.connectSocket(getToken),
@@ -63,6 +67,9 @@ export async function openRegister(app) {
     () => register.socket.disconnect(),
     watchFrozenCarts(register),
     watchServerQueries(register),
+    watchDevices(register),
+    watchPrintQueue(register),
+    watchSaleJobs(register),
     services.network.subscribe((isConnected) => {
       status.setState({ isConnected });
       if (isConnected) engine.requestSync();

@@ -1,8 +1,10 @@
+import { Fragment } from "react";
 import { View } from "react-native";
 
 import AppText from "../../atoms/AppText/AppText";
 import Card from "../../atoms/Card/Card";
 import SummaryRow from "../SummaryRow/SummaryRow";
+import ReceiptBarcode from "./ReceiptBarcode";
 import { useStyles } from "./styles";
 
 /** Shows the `rows` of a receipt layout as they look on paper. */
@@ -18,9 +20,12 @@ export default function ReceiptPreview({ rows }) {
       );
     }
     return (
-      <AppText key={index} variant={variant} color="ink" align={row.align}>
-        {row.text}
-      </AppText>
+      <Fragment key={index}>
+        {row.type === "barcode" && <ReceiptBarcode text={row.text} />}
+        <AppText variant={variant} color="ink" align={row.align}>
+          {row.text}
+        </AppText>
+      </Fragment>
     );
   }
 

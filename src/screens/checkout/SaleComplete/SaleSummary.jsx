@@ -6,7 +6,11 @@ import AmountHero from "../../../components/molecules/AmountHero/AmountHero";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
 import ScrollBody from "../../../components/molecules/ScrollBody/ScrollBody";
 import { useFormatters } from "../../../hooks/useFormatters";
+import { useDevice, useReceiptStatus } from "../../../hooks/useHardware";
 import { useRecord } from "../../../hooks/useRegister";
+import ReceiptActions from "../../hardware/ReceiptActions";
+import StatusPill from "../../hardware/StatusPill";
+import { useSaleReceipt } from "../../hardware/useSaleReceipt";
 import { describeMethods } from "../../shared/paymentMethods";
 import RefundDestinations from "../../shared/RefundDestinations";
 
@@ -16,11 +20,14 @@ export default function SaleSummary({ sale }) {
   const { formatMoney, formatNumber } = useFormatters();
   const member = useRecord("members", sale.memberId);
   const exchangeRefund = useRecord("refunds", sale.exchangeRefundId);
+  const printer = useDevice("receipt");
+  const receipt = useSaleReceipt(sale, member);
+  const receiptStatus = useReceiptStatus(sale.id);
   const paidAmount = formatMoney(sale.total + sale.cashRounding);
   const details = [
     sale.change > 0 && t("saleComplete.paidAmount", { amount: paidAmount }),
     describeMethods(t, sale),
-    t("receipt.sale", { number: sale.number }),
+    receipt.title,
   ];
 
   return (
@@ -50,11 +57,14 @@ export default function SaleSummary({ sale }) {
         )}
         <ListRow
           hasChevron
-          icon="receipt-outline"
+          icon={printer ? "print-outline" : "receipt-outline"}
           title={t("saleComplete.receipt")}
+          subtitle={printer?.name}
+          badge={printer && <StatusPill status={receiptStatus} />}
           onPress={() => navigation.navigate("SaleDetail", { saleId: sale.id })}
         />
       </Card>
+      <ReceiptActions {...receipt} isReprint={receiptStatus !== "notPrinted"} />
     </ScrollBody>
   );
 }

@@ -1,14 +1,14 @@
-import { useTranslation } from "react-i18next";
-
+import Stack from "../../../components/atoms/Stack/Stack";
 import ReceiptPreview from "../../../components/molecules/ReceiptPreview/ReceiptPreview";
-import { buildSaleReceipt } from "../../../hardware/printers/receiptLayout";
-import { useFormatters } from "../../../hooks/useFormatters";
-import { useRecord, useStoreSettings } from "../../../hooks/useRegister";
+import ReceiptActions from "../../hardware/ReceiptActions";
+import { useSaleReceipt } from "../../hardware/useSaleReceipt";
 
 export default function SaleReceipt({ sale }) {
-  const { t } = useTranslation();
-  const formatters = useFormatters();
-  const store = useStoreSettings();
-  const cashier = useRecord("staffMembers", sale.cashierId);
-  return <ReceiptPreview rows={buildSaleReceipt({ sale, store, cashier, t, formatters })} />;
+  const receipt = useSaleReceipt(sale);
+  return (
+    <Stack>
+      <ReceiptActions isReprint {...receipt} />
+      <ReceiptPreview rows={receipt.rows} />
+    </Stack>
+  );
 }

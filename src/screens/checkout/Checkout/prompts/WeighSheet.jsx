@@ -1,25 +1,41 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { object } from "yup";
 
+import Chip from "../../../../components/atoms/Chip/Chip";
 import FormField from "../../../../components/molecules/FormField/FormField";
+import { AppError } from "../../../../domain/errors";
 import { createQuantityField } from "../../../../domain/formFields";
 import { multiplyAmount } from "../../../../domain/money";
 import { parseDecimal } from "../../../../domain/numberInput";
 import { getVariantName } from "../../../../domain/products";
-import { QTY_PLACES } from "../../../../domain/quantities";
+import { QTY_PLACES, subtractQuantities } from "../../../../domain/quantities";
+import { useServices } from "../../../../hooks/useApp";
 import { useAppForm } from "../../../../hooks/useAppForm";
 import { useFormatters } from "../../../../hooks/useFormatters";
+import { useDevice, useScaleReading } from "../../../../hooks/useHardware";
+import ScaleDisplay from "../../../hardware/ScaleDisplay";
 import FormSheet from "../../../shared/FormSheet";
 
-const schema = object({ qty: createQuantityField({ weighed: true }) });
-
+/** Takes the weight from the scale, less the tare, unless one is typed. */
 export default function WeighSheet({ selection, onAnswer, onClose }) {
   const { product, variant, price } = selection;
   const { t } = useTranslation();
+  const { scale } = useServices();
   const { formatMoney, formatUnit } = useFormatters();
-  const form = useAppForm({ schema, defaultValues: { qty: "" }, onSubmit: onAnswer });
+  const hasScale = useDevice("scale") !== null && product.mainUnit === "kg";
+  const reading = useScaleReading();
+  const [tareKg, setTareKg] = useState(0);
+  const form = useAppForm({
+    schema: object({ qty: createQuantityField({ weighed: true, isRequired: !hasScale }) }),
+    defaultValues: { qty: "" },
+    onSubmit: ({ qty }) => onAnswer({ qty: qty ?? readNetWeight(scale, tareKg) }),
+  });
+
   const unit = formatUnit(product.mainUnit);
-  const qty = parseDecimal(form.watch("qty"), QTY_PLACES) ?? 0;
+  const typedText = form.watch("qty").trim();
+  const netKg = hasScale && reading.kg !== null ? subtractQuantities(reading.kg, tareKg) : null;
+  const qty = (typedText ? parseDecimal(typedText, QTY_PLACES) : netKg) ?? 0;
 
   return (
     <FormSheet
@@ -27,18 +43,48 @@ export default function WeighSheet({ selection, onAnswer, onClose }) {
       title={getVariantName(product, variant)}
       subtitle={t("checkout.pricePerUnit", { price: formatMoney(price), unit })}
       submitLabel={t("checkout.addToCart")}
-      submitValue={formatMoney(multiplyAmount(price, qty))}
+      submitValue={formatMoney(multiplyAmount(price, Math.max(qty, 0)))}
       onClose={onClose}
     >
+      {hasScale && (
+        <ScaleDisplay reading={{ ...reading, kg: netKg }}>
+          <TareChip reading={reading} tareKg={tareKg} onChange={setTareKg} />
+        </ScaleDisplay>
+      )}
       <FormField
-        autoFocus
+        autoFocus={!hasScale}
         form={form}
         name="qty"
         label={t("common.weight")}
+        placeholder={hasScale ? t("weighing.typeInstead") : undefined}
+        hint={hasScale && typedText ? t("weighing.typedHint") : undefined}
         suffix={unit}
         inputMode="decimal"
         onSubmitEditing={form.submitForm}
       />
     </FormSheet>
   );
+}
+
+function TareChip({ reading, tareKg, onChange }) {
+  const { t } = useTranslation();
+  const { formatQuantity } = useFormatters();
+  if (tareKg > 0) {
+    const label = t("weighing.clearTare", { weight: formatQuantity(tareKg, "kg") });
+    return <Chip icon="close" label={label} onPress={() => onChange(0)} />;
+  }
+  return (
+    <Chip
+      icon="basket-outline"
+      label={t("weighing.tare")}
+      isDisabled={reading.status !== "stable" || reading.kg <= 0}
+      onPress={() => onChange(reading.kg)}
+    />
+  );
+}
+
+function readNetWeight(scale, tareKg) {
+  const netKg = subtractQuantities(scale.read(), tareKg);
+  if (netKg <= 0) throw new AppError("no_stable_weight", `netKg=${netKg} is not positive`);
+  return netKg;
 }
