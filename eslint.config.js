@@ -30,6 +30,7 @@ module.exports = defineConfig([
   { ignores: ["**/dist/", "**/.expo/", "server/", "test-results/", "src/api/schema.d.ts"] },
   {
     rules: {
+      "import/named": "error",
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones }],
       "no-nested-ternary": "error",

@@ -8,6 +8,7 @@ import { useResource } from "../hooks/useResource";
 import LaunchScreen from "../screens/auth/Launch";
 import { RegisterContext } from "../state/contexts";
 import { openRegister } from "../state/register";
+import { resumeTopUp } from "../state/topUps";
 
 const closeRegister = (register) => register.closeRegister();
 
@@ -23,6 +24,10 @@ export default function RegisterProvider({ children }) {
     });
     return () => subscription.remove();
   }, [register]);
+
+  useEffect(() => {
+    if (register) resumeTopUp(register).catch(app.notices.getState().showError);
+  }, [app, register]);
 
   if (error) return <ErrorState error={error} onRetry={retry} />;
   if (!register) return <LaunchScreen />;

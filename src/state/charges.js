@@ -3,6 +3,8 @@ import { isConnectionError } from "../domain/errors";
 // A charge's status is "pending", "paid" or "failed". An unanswered request counts as pending:
 // the customer may have been charged, and only the server can tell.
 
+export const CHARGE_POLL_INTERVAL_MS = 2000;
+
 async function readStatus(request) {
   try {
     return (await request).status;

@@ -3,6 +3,7 @@ import { v4 as generateId } from "uuid";
 import { AppError, isConnectionError } from "../domain/errors";
 import { SALE_COUNTER_KEY } from "./completeSale";
 import { enqueueOperations } from "./operations";
+import { PENDING_TOP_UP_KEY } from "./topUps";
 
 /** Gives a new store its `settings` and its starter `categories`. */
 export function setUpStore(register, settings, categories) {
@@ -40,9 +41,10 @@ export async function signOut(register) {
     if (!isConnectionError(error) && error.status !== 401) throw error;
   } finally {
     await storage.runExclusive(async () => {
-      // The counter stays, because the register keeps its number.
+      // The register keeps its number, and an unsettled charge resumes at the next sign-in.
+      const keptKeys = [SALE_COUNTER_KEY, PENDING_TOP_UP_KEY];
       const keys = await storage.listKeys();
-      await storage.removeKeys(keys.filter((key) => key !== SALE_COUNTER_KEY));
+      await storage.removeKeys(keys.filter((key) => !keptKeys.includes(key)));
     });
     await register.app.session.getState().endSession({ isExpired: false });
   }

@@ -121,6 +121,7 @@ export async function createSyncEngine({
     /** Removes the rejection, in one transaction with the storage values from `getValues`. */
     dismissRejection: (id, getValues) =>
       commit(() => ({ changes: { rejections: new Map([[id, null]]) }, values: getValues?.() })),
+    isStopped: () => isStopped,
     stopSync() {
       isStopped = true;
       scheduler.stopRuns();

@@ -1,1 +1,7 @@
-export const promotionRoutes = [];
+import PromotionEditScreen from "./PromotionEdit";
+import PromotionsScreen from "./Promotions";
+
+export const promotionRoutes = [
+  { name: "Promotions", component: PromotionsScreen, permission: "manageStore" },
+  { name: "PromotionEdit", component: PromotionEditScreen, permission: "manageStore" },
+];

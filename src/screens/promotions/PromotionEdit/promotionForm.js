@@ -1,0 +1,105 @@
+import { array, boolean, lazy, object, string } from "yup";
+
+import { createAmountField, createDecimalField, createTextField } from "../../../domain/formFields";
+import {
+  getStoreClockTime,
+  getStoreDay,
+  getStoreInstant,
+  shiftDay,
+} from "../../../domain/storeTime";
+import { listParamNames } from "../promotionTypes";
+
+const MAX_PRODUCTS = 5000;
+const DEFAULT_DURATION_DAYS = 7;
+// The form shows a window that ends at midnight as ending in the last minute of the day before.
+const END_OF_DAY = "23:59";
+const DEFAULT_PARAMS = {
+  discountPct: 20,
+  unitInterval: 2,
+  buyQty: 2,
+  freeQty: 1,
+  minQty: 3,
+  bundleQty: 3,
+};
+
+export const MONEY_PARAMS = ["specialPrice", "bundlePrice", "thresholdAmount", "discountAmount"];
+
+/** Returns the schema of the parameters that the form `values` currently use. */
+export function createParamsSchema(values, currencyDecimals) {
+  const amountField = createAmountField(currencyDecimals, { isPositive: true });
+  const fields = {
+    ...Object.fromEntries(MONEY_PARAMS.map((name) => [name, amountField])),
+    discountAmount: amountField.test(
+      "belowThreshold",
+      "promotions.savingTooLarge",
+      (amount, { parent }) => !(amount >= parent.thresholdAmount),
+    ),
+    discountPct: createDecimalField({ maxPlaces: 2, min: 0.01, max: 100 }),
+    unitInterval: createDecimalField({ min: 2 }),
+    buyQty: createDecimalField({ min: 1 }),
+    freeQty: createDecimalField({ min: 1 }),
+    minQty: createDecimalField({ min: 2 }),
+    bundleQty: createDecimalField({ min: 2 }),
+    isRepeatable: boolean(),
+  };
+  return object(fields).pick(listParamNames(values)).noUnknown();
+}
+
+export function createPromotionSchema(currencyDecimals) {
+  const choiceField = string().required("validation.choose");
+  return lazy((values) =>
+    object({
+      name: createTextField({ isRequired: false }),
+      params: createParamsSchema(values, currencyDecimals),
+      productIds: array()
+        .min(values.type === "spend_off" ? 0 : 1, "promotions.chooseProducts")
+        .max(MAX_PRODUCTS, "promotions.tooManyProducts"),
+      startDay: choiceField,
+      startTime: choiceField,
+      endTime: choiceField,
+      endDay: choiceField.test(
+        "afterStart",
+        "validation.endBeforeStart",
+        (endDay) => `${endDay} ${values.endTime}` > `${values.startDay} ${values.startTime}`,
+      ),
+    }),
+  );
+}
+
+/** `promotion` may lack any field; one without a window runs for a week from `today`. */
+export function buildFormValues(promotion, { today, timeZone, formatters }) {
+  const { name = "", type = "timed_discount", params = {}, productIds = [] } = promotion;
+  const startsAt = promotion.startsAt ?? getStoreInstant(today, timeZone);
+  const endsAt =
+    promotion.endsAt ?? getStoreInstant(shiftDay(today, DEFAULT_DURATION_DAYS), timeZone);
+  const endTime = getStoreClockTime(endsAt, timeZone);
+  const numberTexts = Object.entries(DEFAULT_PARAMS).map(([key, value]) => [
+    key,
+    formatters.formatDecimalInput(params[key] ?? value),
+  ]);
+  const moneyTexts = MONEY_PARAMS.map((key) => [key, formatters.formatMoneyInput(params[key])]);
+  return {
+    name,
+    type,
+    mode: "specialPrice" in params || "bundlePrice" in params ? "price" : "percent",
+    params: {
+      ...Object.fromEntries([...numberTexts, ...moneyTexts]),
+      isRepeatable: params.isRepeatable ?? false,
+    },
+    productIds,
+    startDay: getStoreDay(startsAt, timeZone),
+    startTime: getStoreClockTime(startsAt, timeZone),
+    endDay: getStoreDay(Date.parse(endsAt) - 1, timeZone),
+    endTime: endTime === "00:00" ? END_OF_DAY : endTime,
+  };
+}
+
+export function buildPromotionFields(values, timeZone) {
+  const { name, type, params, productIds, startDay, startTime, endDay, endTime } = values;
+  const startsAt = getStoreInstant(startDay, timeZone, startTime);
+  const endsAt =
+    endTime === END_OF_DAY
+      ? getStoreInstant(shiftDay(endDay, 1), timeZone)
+      : getStoreInstant(endDay, timeZone, endTime);
+  return { name, type, params, productIds, startsAt, endsAt };
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from "react-i18next";
+import { v4 as generateId } from "uuid";
+
+import { useNotices } from "../../../hooks/useApp";
+import { useAppForm } from "../../../hooks/useAppForm";
+import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { useRecord, useRegister, useStoreSettings } from "../../../hooks/useRegister";
+import { useToday } from "../../../hooks/useToday";
+import { enqueueOperation, pickChangedFields } from "../../../state/operations";
+import { buildFormValues, buildPromotionFields, createPromotionSchema } from "./promotionForm";
+
+/**
+ * Edits `promotionId`, or creates a promotion from the offer of `sourceId` or for `productIds`.
+ * `submitForm` takes the status to save.
+ */
+export function usePromotionForm({ promotionId, sourceId, productIds = [] }) {
+  const { t } = useTranslation();
+  const register = useRegister();
+  const { showToast } = useNotices();
+  const { currencyDecimals, timeZone } = useStoreSettings();
+  const formatters = useFormatters();
+  const today = useToday();
+  const promotion = useRecord("promotions", promotionId);
+  // A deep link gives the ids as one comma-separated string.
+  const { startsAt, endsAt, ...offer } = useRecord("promotions", sourceId) ?? {
+    productIds: String(productIds).split(",").filter(Boolean),
+  };
+
+  const form = useAppForm({
+    schema: createPromotionSchema(currencyDecimals),
+    defaultValues: buildFormValues(promotion ?? offer, { today, timeZone, formatters }),
+    onSubmit: savePromotion,
+  });
+  const leaveScreen = useDiscardGuard(form.isDirty);
+
+  async function savePromotion(values, status) {
+    const fields = { ...buildPromotionFields(values, timeZone), status };
+    const changes = pickChangedFields(promotion, fields);
+    // The server takes `type` and `params` only together.
+    if (changes.type || changes.params)
+      Object.assign(changes, { type: fields.type, params: fields.params });
+    await enqueueOperation(register, "promotion.save", {
+      id: promotion?.id ?? generateId(),
+      ...changes,
+    });
+    showToast(t(changes.status === "active" ? "promotions.published" : "common.saved"));
+    leaveScreen();
+  }
+
+  return { form, promotion };
+}
