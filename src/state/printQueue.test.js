@@ -11,7 +11,6 @@ import {
   listPrintouts,
   waitForState,
 } from "../../test/printing";
-import { buildLabel } from "../hardware/printers/labelLayout";
 import { setCartMember } from "./cart";
 import { connectDevice } from "./devices";
 import { printLabels } from "./labels";
@@ -46,9 +45,9 @@ async function waitForPrintouts() {
 }
 
 function queueLabels(copies) {
-  const item = { product, variant: product.variants[0], copies };
-  const labels = [buildLabel(item, buildLayoutContext().formatters)];
-  printLabels(device.register, { title: "Labels", labels });
+  const items = [{ product, variant: product.variants[0], copies }];
+  const { formatters } = buildLayoutContext();
+  printLabels(device.register, { title: "Labels", items, formatters });
 }
 
 beforeEach(async () => {

@@ -8,6 +8,8 @@ import { createFrameParser, SCALE_PROTOCOLS } from "./protocols";
 const POLL_INTERVAL_MS = 250;
 const MAX_READING_AGE_MS = 1500;
 const RECONNECT_DELAY_MS = 2000;
+// A network adapter that loses power never closes its socket, so silence also ends a link.
+const MAX_SILENT_POLLS = 40;
 
 /**
  * The `scale` service. `state` holds `{status, kg, error}`, where `status` is a reading's status,
@@ -70,8 +72,12 @@ function monitorScale(transport, device, { onState, onPoll }) {
 
   function handleError(error) {
     if (isStopped) return;
-    closeLink();
     onState({ status: "disconnected", error });
+    reopenLink();
+  }
+
+  function reopenLink() {
+    closeLink();
     reconnectTimer = setTimeout(() => openLink().catch(handleError), RECONNECT_DELAY_MS);
   }
 
@@ -81,10 +87,12 @@ function monitorScale(transport, device, { onState, onPoll }) {
 
   async function openLink() {
     const parseBytes = createFrameParser(protocol);
+    let silentPollCount = 0;
     link = await transport.openLink(device, {
       role: "scale",
       onData(bytes) {
         if (isStopped) return;
+        silentPollCount = 0;
         sendBytes(protocol.getReply?.(bytes));
         parseBytes(bytes).forEach(onState);
       },
@@ -96,8 +104,10 @@ function monitorScale(transport, device, { onState, onPoll }) {
     }
     onState({ status: "connecting" });
     pollTimer = setInterval(() => {
-      sendBytes(protocol.pollBytes);
       onPoll();
+      silentPollCount += 1;
+      if (silentPollCount > MAX_SILENT_POLLS) reopenLink();
+      else sendBytes(protocol.pollBytes);
     }, POLL_INTERVAL_MS);
   }
 

@@ -58,7 +58,10 @@ describe("a connected scale", () => {
     scale.setDevice({ ...buildBluetoothDevice("scale"), protocol: "continuous" });
   }
 
-  afterEach(() => scale.setDevice(null));
+  afterEach(() => {
+    scale.setDevice(null);
+    jest.useRealTimers();
+  });
 
   test("gives a stable weight in kg", async () => {
     connectScale();
@@ -92,6 +95,17 @@ describe("a connected scale", () => {
     peripherals.state.setState({ unpluggedKinds: [], kg: 1.2 });
 
     expect((await waitForStatus("stable")).kg).toBe(1.2);
+  });
+
+  test("reopens a link that stays silent", async () => {
+    jest.useFakeTimers();
+    const openLink = jest.fn(async () => ({ closeLink() {} }));
+    scale = createScale({ tcp: { openLink } }, clock);
+    scale.setDevice({ transport: "tcp", protocol: "continuous" });
+
+    await jest.advanceTimersByTimeAsync(13_000);
+
+    expect(openLink).toHaveBeenCalledTimes(2);
   });
 
   test.each([

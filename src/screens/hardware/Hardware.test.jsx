@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildProduct, buildSale } from "../../../test/builders";
 import { listPrintouts } from "../../../test/printing";
@@ -15,6 +15,12 @@ const setPeripherals = (app, state) =>
 async function connectBluetoothDevice(name) {
   await pressButton("Search for devices");
   await pressButton(name);
+}
+
+async function pressAndConfirm(name, confirmLabel) {
+  // The first handler resolves only after the answer, so it cannot be awaited.
+  fireEvent.press(await screen.findByRole("button", { name }));
+  await pressButton(confirmLabel);
 }
 
 async function openWeighSheet() {
@@ -60,8 +66,7 @@ test("forgets a printer after a confirmation", async () => {
   await renderApp({ path: "printer-setup?kind=receipt" });
   await connectBluetoothDevice(/^Counter printer/);
 
-  await pressButton("Forget this device");
-  await pressButton("Forget this device");
+  await pressAndConfirm("Forget this device", "Forget this device");
 
   expect(screen.getByRole("button", { name: "Search for devices" })).toBeOnTheScreen();
 });
@@ -73,8 +78,7 @@ test("discards a waiting job", async () => {
   await pressButton("Test print");
   await screen.findByText(/^1 printout is waiting/);
 
-  await pressButton("Discard Test print");
-  await pressButton("Discard");
+  await pressAndConfirm("Discard Test print", "Discard");
 
   expect(screen.queryByText(/printout is waiting/)).toBeNull();
 });

@@ -2,7 +2,6 @@ import { useTranslation } from "react-i18next";
 
 import Button from "../../../components/atoms/Button/Button";
 import { sumAmounts } from "../../../domain/money";
-import { buildLabel } from "../../../hardware/printers/labelLayout";
 import { useAction } from "../../../hooks/useAction";
 import { useNotices } from "../../../hooks/useApp";
 import { useFormatters } from "../../../hooks/useFormatters";
@@ -18,10 +17,7 @@ export default function PrintButton({ items, isSheet, onQueued }) {
   const count = sumAmounts(items, (item) => item.copies);
 
   const [handlePrint, isPrinting] = useAction(async () => {
-    const job = {
-      title: t("labels.count", { count }),
-      labels: items.filter((item) => item.copies > 0).map((item) => buildLabel(item, formatters)),
-    };
+    const job = { title: t("labels.count", { count }), items, formatters };
     if (isSheet) {
       await printLabelSheet(register, job);
     } else {
