@@ -5,6 +5,7 @@ from flask import Flask
 
 TASK_MODULES = [
     "awning.auth.tasks",
+    "awning.intakes.tasks",
     "awning.payments.tasks",
 ]
 

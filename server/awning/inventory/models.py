@@ -33,6 +33,7 @@ class StockMove(StoreRecord):
     __table_args__ = (
         Index(None, "store_id", "variant_id", "occurred_at"),
         Index(None, "store_id", "reason", "occurred_at"),
+        Index(None, "store_id", "occurred_at"),
     )
 
     variant_id: Mapped[UUID]
@@ -44,7 +45,7 @@ class StockMove(StoreRecord):
     occurred_at: Mapped[datetime]
     unit_cost: Mapped[UnitCost | None]
     # Set for reason=adjust: "opening" for a variant's first count, "count" for later ones, or
-    # the cause of a manual adjustment.
+    # one of `ADJUSTMENT_REASONS`.
     adjustment_reason: Mapped[str | None]
     # Set for a count: the level that was observed at `occurred_at`.
     counted_qty: Mapped[Quantity | None]

@@ -1,5 +1,7 @@
 """Every operation that a register can push and every collection that it can pull."""
 
+from awning.intakes import operations as intake_operations
+from awning.intakes.schemas import SUPPLIERS
 from awning.inventory import operations as inventory_operations
 from awning.inventory.schemas import STOCK_LEVELS
 from awning.members import operations as member_operations
@@ -28,6 +30,7 @@ OPERATION_TYPES = {
         *top_up_operations.OPERATION_TYPES,
         *sale_operations.OPERATION_TYPES,
         *refund_operations.OPERATION_TYPES,
+        *intake_operations.OPERATION_TYPES,
     )
 }
 
@@ -38,6 +41,7 @@ COLLECTIONS = (
     CATEGORIES,
     PRODUCTS,
     STOCK_LEVELS,
+    SUPPLIERS,
     MEMBERS,
     MEMBER_LEVELS,
     PROMOTIONS,

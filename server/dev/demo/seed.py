@@ -17,6 +17,7 @@ from dev.demo.members import seed_members
 from dev.demo.products import seed_catalog, seed_products
 from dev.demo.promotions import seed_promotions
 from dev.demo.sales import SaleGenerator, build_opening_count
+from dev.demo.stock import seed_stock_history
 from dev.payloads import Json, build_refund
 
 OWNER_PHONE = "+12025550101"
@@ -62,6 +63,7 @@ def seed_demo_data() -> None:
         opening_count = build_opening_count(products, [sale for _, sale in sales], random)
         run_operation(owner, "stock.count", opening_count, first_day)
         _record_sales([owner, cashier], sales)
+        seed_stock_history(owner, products, today)
 
 
 def _record_sales(sellers: list[Session], sales: list[tuple[datetime, Json]]) -> None:

@@ -1,0 +1,125 @@
+"""Matches note lines to products: by barcode, then by remembered wording, then by name."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID, uuid5
+
+from rapidfuzz import fuzz, process
+from rapidfuzz.utils import default_process
+from sqlalchemy import select
+
+from awning.barcodes import get_barcode_key
+from awning.extensions import db
+from awning.intakes.models import ProductAlias, Supplier
+from awning.intakes.recognition.figures import LineFlag
+from awning.intakes.recognition.note import NoteLine
+from awning.products.models import BarcodeKey, Product
+from awning.records import find_record, get_record
+from awning.stores.context import OperationContext, Payload
+
+MIN_NAME_SCORE = 68
+MIN_SUPPLIER_SCORE = 88
+
+
+@dataclass(frozen=True)
+class Match:
+    product_id: UUID | None = None
+    variant_id: UUID | None = None
+    # Main units in one of the line's units, where a barcode or an earlier intake tells.
+    factor: int | None = None
+    is_uncertain: bool = False
+
+
+def find_supplier_id(store_id: UUID, heading: str) -> UUID | None:
+    """Return the supplier with the longest name that appears in `heading`."""
+    text = _normalise_wording(heading)
+    suppliers = db.session.scalars(select(Supplier).filter_by(store_id=store_id, is_deleted=False))
+    for supplier in sorted(suppliers, key=lambda supplier: -len(supplier.name)):
+        name = _normalise_wording(supplier.name)
+        if len(name) <= len(text) and fuzz.partial_ratio(name, text) >= MIN_SUPPLIER_SCORE:
+            return supplier.id
+    return None
+
+
+def match_lines(
+    store_id: UUID, supplier_id: UUID | None, lines: Sequence[NoteLine]
+) -> list[Payload]:
+    query = select(Product.id, Product.name).filter_by(
+        store_id=store_id, is_archived=False, merged_into_id=None
+    )
+    names = {product_id: default_process(name) for product_id, name in db.session.execute(query)}
+    matched_lines = []
+    for line in lines:
+        match = (
+            _match_barcode(store_id, line)
+            or _match_alias(store_id, supplier_id, line)
+            or _match_name(names, line)
+        )
+        flags = line.flags + ([LineFlag.SIMILAR_NAME] if match.is_uncertain else [])
+        matched_lines.append({**vars(line), **vars(match), "flags": flags})
+    return matched_lines
+
+
+def save_alias(
+    context: OperationContext, supplier_id: UUID | None, line: Payload, product: Product
+) -> None:
+    wording = _normalise_wording(line["note_name"])
+    if not wording:
+        return
+    alias = ProductAlias(
+        store_id=context.store_id,
+        id=uuid5(supplier_id or context.store_id, wording),
+        supplier_id=supplier_id,
+        wording=wording,
+        product_id=product.id,
+        factor=line["factor"],
+        note_unit=line["note_unit"],
+        confirmed_at=context.occurred_at,
+    )
+    db.session.merge(alias)
+
+
+def _normalise_wording(text: str) -> str:
+    """Keep only letters and digits, because OCR varies in the spaces and marks that it reads."""
+    return "".join(filter(str.isalnum, text.casefold()))
+
+
+def _match_barcode(store_id: UUID, line: NoteLine) -> Match | None:
+    holder = line.code and db.session.get(BarcodeKey, (store_id, get_barcode_key(line.code)))
+    if not holder:
+        return None
+    factors = (
+        unit.factor
+        for unit in get_record(Product, store_id, holder.product_id).unit_conversions
+        if unit.barcode and get_barcode_key(unit.barcode) == holder.key
+    )
+    return Match(holder.product_id, holder.variant_id, next(factors, None))
+
+
+def _match_alias(store_id: UUID, supplier_id: UUID | None, line: NoteLine) -> Match | None:
+    """Prefer this supplier's wording. Another supplier's gives an uncertain match."""
+    alias = db.session.scalar(
+        select(ProductAlias)
+        .filter_by(store_id=store_id, wording=_normalise_wording(line.name))
+        .order_by(
+            ProductAlias.supplier_id.is_distinct_from(supplier_id), ProductAlias.confirmed_at.desc()
+        )
+    )
+    product = find_record(Product, store_id, alias.product_id) if alias else None
+    if alias is None or product is None or product.is_archived:
+        return None
+    return Match(
+        product.id,
+        factor=alias.factor if alias.note_unit == line.unit else None,
+        is_uncertain=supplier_id not in (None, alias.supplier_id),
+    )
+
+
+def _match_name(names: dict[UUID, str], line: NoteLine) -> Match:
+    result = process.extractOne(
+        default_process(line.name), names, scorer=fuzz.token_sort_ratio, score_cutoff=MIN_NAME_SCORE
+    )
+    if result is None or not line.name:
+        return Match()
+    name, _score, product_id = result
+    return Match(product_id, is_uncertain=_normalise_wording(name) != _normalise_wording(line.name))

@@ -1,0 +1,124 @@
+"""Reads the table of goods from the words of one page."""
+
+import re
+from dataclasses import dataclass, field
+from decimal import Decimal
+from statistics import fmean
+
+from awning.intakes.recognition.columns import (
+    MAX_CELL_VALUE,
+    Cells,
+    Columns,
+    locate_columns,
+    read_cells,
+)
+from awning.intakes.recognition.descriptions import (
+    Description,
+    Item,
+    attach_text_rows,
+    describe_items,
+)
+from awning.intakes.recognition.figures import Figures, LineFlag, read_figures
+from awning.intakes.recognition.headers import find_header
+from awning.intakes.recognition.rows import Row, Word, group_rows
+from awning.intakes.recognition.vocabulary import (
+    SUMMARY_PATTERN,
+    TOTAL_PATTERN,
+    ColumnRole,
+    extract_letters,
+    measure_coverage,
+)
+
+MIN_UNVERIFIED_TABLE_CONFIDENCE = 0.85
+# A form field ("Received by:") or a decorated section title.
+LABEL_PATTERN = re.compile(
+    r"[^\d:]{2,20}:|[-=*]{2}|thank|please|received|sign(ed|ature)\W*$|谢谢|收货人|送货人",
+    re.IGNORECASE,
+)
+
+
+@dataclass
+class Table:
+    lines: list[tuple[Description, Figures]] = field(default_factory=list)
+    # Every figure that is labelled as a total or a subtotal, from top to bottom.
+    totals: list[Decimal] = field(default_factory=list)
+    # The text above the first line, which usually names the supplier.
+    heading: str = ""
+
+
+def read_table(words: list[Word]) -> Table:
+    """Return a table without lines unless a header or arithmetic shows that it lists goods."""
+    rows = group_rows(words)
+    header = find_header(rows)
+    body = [row for row in rows[header.body_index :] if not _is_summary_row(row)]
+    total_rows = [row for row in rows[header.body_index :] if _is_total_row(row)]
+    columns = locate_columns(body, header)
+    if ColumnRole.QTY not in columns:
+        return Table()
+
+    items = [Item(row, read_cells(row, columns, header)) for row in body]
+    items = _select_items(items, columns, total_rows, has_header=bool(header.cells))
+    figures = [read_figures(item.row, item.cells, columns) for item in items]
+    if not items or not _is_credible(items, figures, has_header=bool(header.cells)):
+        return Table()
+
+    item_rows = [item.row for item in items]
+    text_rows = [row for row in body if row not in item_rows and not LABEL_PATTERN.match(row.text)]
+    ends = [row.middle for row in total_rows if row.middle > item_rows[-1].middle]
+    attach_text_rows(items, [row for row in text_rows if not ends or row.middle < ends[0]], header)
+    lines = list(zip(describe_items(items, header), figures, strict=True))
+    for description, line_figures in lines:
+        if not description.name:
+            line_figures.flags.append(LineFlag.NAME_MISSING)
+    totals = [row.numbers[-1].value for row in total_rows if row.numbers]
+    return Table(
+        lines,
+        totals=[total for total in totals if 0 < total < MAX_CELL_VALUE],
+        heading=" ".join(row.text for row in rows[: rows.index(item_rows[0])]),
+    )
+
+
+def _is_summary_row(row: Row) -> bool:
+    return measure_coverage(SUMMARY_PATTERN, row.text) >= 0.8
+
+
+def _is_total_row(row: Row) -> bool:
+    return _is_summary_row(row) and bool(TOTAL_PATTERN.search(extract_letters(row.text)))
+
+
+def _select_items(
+    candidates: list[Item], columns: Columns, total_rows: list[Row], has_header: bool
+) -> list[Item]:
+    """Keep the rows with enough cells, up to the first total after the last verified row."""
+    items = [item for item in candidates if _has_enough_cells(item.row, item.cells, columns)]
+    verified_items = [
+        item for item in items if read_figures(item.row, item.cells, columns).is_verified
+    ]
+    anchors = [item.row.middle for item in verified_items or items[:1]]
+    if not anchors:
+        return []
+    top = float("-inf") if has_header else anchors[0]
+    bottom = next((row.middle for row in total_rows if row.middle > anchors[-1]), float("inf"))
+    return [
+        item
+        for item in items
+        if item.row.middle < bottom and (item.row.middle >= top or len(item.cells) == len(columns))
+    ]
+
+
+def _has_enough_cells(row: Row, cells: Cells, columns: Columns) -> bool:
+    if len(cells) != 1:
+        return bool(cells)
+    [(role, cell)] = cells.items()
+    if len(row.words) == 1 or not row.is_separate(cell) or LABEL_PATTERN.match(row.text):
+        return False
+    if role == ColumnRole.QTY:
+        return len(columns) == 1 or cell is not row.words[0]
+    return cell.decimal_places > 0
+
+
+def _is_credible(items: list[Item], figures: list[Figures], has_header: bool) -> bool:
+    if 2 * sum(line.is_verified for line in figures) > len(figures):
+        return True
+    confidence = fmean(word.confidence for item in items for word in item.row.words)
+    return has_header and confidence >= MIN_UNVERIFIED_TABLE_CONFIDENCE

@@ -1,0 +1,1 @@
+"""Generates photos of delivery notes with known lines, for tests and benchmarks."""
