@@ -6,6 +6,7 @@ export const RESIDENT_COLLECTIONS = [
   "categories",
   "products",
   "stockLevels",
+  "suppliers",
   "members",
   "memberLevels",
   "promotions",

@@ -1,4 +1,5 @@
 import { createDraft } from "../draft";
+import { intakeProjections } from "./intakes";
 import { inventoryProjections } from "./inventory";
 import { memberProjections } from "./members";
 import { productProjections } from "./products";
@@ -13,6 +14,7 @@ const PROJECTIONS = {
   ...storeProjections,
   ...productProjections,
   ...inventoryProjections,
+  ...intakeProjections,
   ...memberProjections,
   ...promotionProjections,
   ...saleProjections,

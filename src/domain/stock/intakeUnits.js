@@ -1,0 +1,72 @@
+import { Big } from "big.js";
+
+import { QTY_PLACES } from "../quantities";
+import { listActiveUnits, STANDARD_UNITS } from "../units";
+
+const BULK_UNITS = ["box", "case", "carton", "tray", "dozen"];
+const KILOGRAMS_BY_UNIT = new Map([
+  ["g", 0.001],
+  ["lb", 0.45359237],
+  ["斤", 0.5],
+]);
+export const COST_EXTRA_PLACES = 2;
+
+/** Returns every `{unit, factor}` that `product` can be received in, the main unit first. */
+export function listIntakeUnits(product) {
+  const units = listActiveUnits(product).map(({ secondaryUnit, factor }) => ({
+    unit: secondaryUnit,
+    factor,
+  }));
+  return [{ unit: product.mainUnit, factor: 1 }, ...units];
+}
+
+/** Returns the fields of `line` in a unit of `product`. A null `factor` has to be asked for. */
+export function resolveIntakeUnit(line, product, knownFactor) {
+  const { noteUnit } = line;
+  const units = listIntakeUnits(product);
+  const [mainUnit, ...secondaryUnits] = units;
+  if (product.mainUnit === "kg" && KILOGRAMS_BY_UNIT.has(noteUnit)) return convertToKilograms(line);
+  if (knownFactor) {
+    const unit = units.find(({ factor }) => factor === knownFactor);
+    return unit ?? { unit: getCustomUnit(line, product), factor: knownFactor };
+  }
+  const namedUnit = units.find(({ unit }) => unit === noteUnit);
+  if (namedUnit) return namedUnit;
+  if (BULK_UNITS.includes(noteUnit) && secondaryUnits.length === 1) return secondaryUnits[0];
+  const isMultiple = BULK_UNITS.includes(noteUnit) || (product.weighed && noteUnit !== null);
+  return isMultiple ? { unit: noteUnit, factor: null } : mainUnit;
+}
+
+/** Returns the name for a supplier's pack whose size is not one of the units of `product`. */
+export function getCustomUnit({ noteUnit }, product) {
+  const usedNames = listIntakeUnits(product).map(({ unit }) => unit);
+  return [noteUnit, ...BULK_UNITS].find((name) => name && !usedNames.includes(name)) ?? "pack";
+}
+
+/** Returns the main unit that a note's unit implies for a new product, or null. */
+export function suggestMainUnit({ noteUnit }) {
+  if (KILOGRAMS_BY_UNIT.has(noteUnit)) return "kg";
+  return STANDARD_UNITS.includes(noteUnit) && !BULK_UNITS.includes(noteUnit) ? noteUnit : null;
+}
+
+/** Returns `mainQty` in the largest unit of `product` that divides it. */
+export function convertToLargestUnit(product, mainQty) {
+  const units = listIntakeUnits(product).sort((a, b) => b.factor - a.factor);
+  const unit = units.find(({ factor }) => factor === 1 || mainQty % factor === 0);
+  return { ...unit, qty: mainQty / unit.factor };
+}
+
+export function roundUnitCost(value) {
+  return Big(value).round(COST_EXTRA_PLACES).toNumber();
+}
+
+function convertToKilograms({ noteUnit, qty, cost }) {
+  const kilograms = Big(KILOGRAMS_BY_UNIT.get(noteUnit));
+  return {
+    unit: "kg",
+    noteUnit: "kg",
+    factor: 1,
+    qty: qty && kilograms.times(qty).round(QTY_PLACES).toNumber(),
+    cost: cost && roundUnitCost(Big(cost).div(kilograms)),
+  };
+}

@@ -1,0 +1,82 @@
+import { useTranslation } from "react-i18next";
+import { v4 as generateId } from "uuid";
+import { object } from "yup";
+
+import Row from "../../../components/atoms/Row/Row";
+import FormField from "../../../components/molecules/FormField/FormField";
+import SelectField from "../../../components/molecules/SelectField/SelectField";
+import { isValidGtin } from "../../../domain/barcodes/gtin";
+import { createAmountField, createTextField } from "../../../domain/formFields";
+import { MAX_BARCODE_LENGTH } from "../../../domain/limits";
+import { listNicheUnits } from "../../../domain/niches";
+import { suggestMainUnit } from "../../../domain/stock/intakeUnits";
+import { STANDARD_UNITS } from "../../../domain/units";
+import { useAppForm } from "../../../hooks/useAppForm";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { useRegister, useStoreSettings } from "../../../hooks/useRegister";
+import { enqueueOperation } from "../../../state/operations";
+import FormSheet from "../../shared/FormSheet";
+import MoneyField from "../../shared/MoneyField";
+
+/** Creates the product that `line` delivers, and passes it to `onCreate`. */
+export default function NewProductSheet({ line, name, onCreate, onClose }) {
+  const { t } = useTranslation();
+  const register = useRegister();
+  const { formatMoney, formatUnit } = useFormatters();
+  const { currencyDecimals, category } = useStoreSettings();
+  const barcode = findLineBarcode(line);
+
+  const form = useAppForm({
+    schema: object({
+      name: createTextField(),
+      price: createAmountField(currencyDecimals, { isPositive: true }),
+    }),
+    defaultValues: {
+      name,
+      price: "",
+      mainUnit: suggestMainUnit(line) ?? listNicheUnits(category)[0],
+    },
+    async onSubmit(values) {
+      const variants = [{ id: generateId(), barcodes: barcode ? [barcode] : [] }];
+      const payload = { id: generateId(), ...values, weighed: values.mainUnit === "kg", variants };
+      await enqueueOperation(register, "product.save", payload);
+      onCreate(register.getRecords().products.get(payload.id));
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t("stock.createProduct")}
+      subtitle={barcode && t("checkout.barcode", { barcode })}
+      submitLabel={t("common.save")}
+      onClose={onClose}
+    >
+      <FormField autoFocus={!name} form={form} name="name" label={t("common.name")} />
+      <Row gap="md" align="flex-start">
+        <MoneyField
+          isFlexible
+          autoFocus={Boolean(name)}
+          form={form}
+          name="price"
+          label={t("intakes.sellingPrice")}
+          hint={line.cost ? t("intakes.costHint", { cost: formatMoney(line.cost) }) : undefined}
+        />
+        <FormField
+          isFlexible
+          form={form}
+          name="mainUnit"
+          component={SelectField}
+          label={t("intakes.soldBy")}
+          options={STANDARD_UNITS.map((unit) => ({ value: unit, label: formatUnit(unit) }))}
+        />
+      </Row>
+    </FormSheet>
+  );
+}
+
+/** A note's code is the supplier's own unless it is a GTIN; a scanned code is always a barcode. */
+function findLineBarcode({ code, noteName }) {
+  const isBarcode = code && code.length <= MAX_BARCODE_LENGTH && (!noteName || isValidGtin(code));
+  return isBarcode ? code : null;
+}

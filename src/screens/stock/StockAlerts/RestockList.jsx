@@ -1,0 +1,133 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import AppText from "../../../components/atoms/AppText/AppText";
+import Button from "../../../components/atoms/Button/Button";
+import Card from "../../../components/atoms/Card/Card";
+import Pill from "../../../components/atoms/Pill/Pill";
+import Row from "../../../components/atoms/Row/Row";
+import Stack from "../../../components/atoms/Stack/Stack";
+import CardList from "../../../components/molecules/CardList/CardList";
+import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
+import ListRow from "../../../components/molecules/ListRow/ListRow";
+import { MAX_LINES } from "../../../domain/limits";
+import { useAction } from "../../../hooks/useAction";
+import { useNotices } from "../../../hooks/useApp";
+import { useFormatters } from "../../../hooks/useFormatters";
+import { useStoreSettings } from "../../../hooks/useRegister";
+import ProductThumbnail from "../../shared/ProductThumbnail";
+import { usePurchaseItems } from "../PurchaseLists/usePurchaseItems";
+import { useStyles } from "../styles";
+import RestockSheet from "./RestockSheet";
+
+export default function RestockList({ alerts, salesWindowDays, listProps }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { showToast } = useNotices();
+  const { formatStock } = useFormatters();
+  const { leadDays, coverDays } = useStoreSettings();
+  const { query, saveItems } = usePurchaseItems();
+  const [openAlert, setOpenAlert] = useState(null);
+  const listedIds = new Set(query.data?.map((item) => item.id));
+  const newAlerts = alerts.filter((alert) => !listedIds.has(alert.id)).slice(0, MAX_LINES);
+
+  const [acceptAlerts, isAccepting] = useAction(async (acceptedAlerts) => {
+    await saveItems(
+      acceptedAlerts.map(({ id, supplierId, suggestedQty }) => ({
+        id,
+        supplierId,
+        qty: suggestedQty,
+      })),
+    );
+    setOpenAlert(null);
+    showToast(t("alerts.added", { count: acceptedAlerts.length }));
+  });
+
+  if (alerts.length === 0) {
+    return (
+      <EmptyState
+        icon="checkmark-circle-outline"
+        tone="success"
+        title={t("alerts.noRestockTitle")}
+        message={t("alerts.noRestockMessage")}
+      />
+    );
+  }
+
+  const header = (
+    <View style={styles.listHeader}>
+      <Card>
+        <Stack gap="none">
+          <AppText variant="title">{t("alerts.restockTitle", { count: alerts.length })}</AppText>
+          <AppText variant="caption" color="secondary">
+            {t("alerts.restockMessage", { count: leadDays + coverDays })}
+          </AppText>
+        </Stack>
+        <Row>
+          {newAlerts.length > 0 && (
+            <Button
+              isCompact
+              isFlexible
+              label={t("alerts.addAll")}
+              isBusy={isAccepting}
+              onPress={() => acceptAlerts(newAlerts)}
+            />
+          )}
+          <Button
+            isCompact
+            isFlexible
+            variant="secondary"
+            label={t("routes.PurchaseLists")}
+            onPress={() => navigation.navigate("PurchaseLists")}
+          />
+        </Row>
+      </Card>
+    </View>
+  );
+  const renderRow = (alert) => (
+    <ListRow
+      leading={<ProductThumbnail product={alert.product} />}
+      title={alert.name}
+      subtitle={
+        alert.stockQty > 0
+          ? t("alerts.left", { qty: formatStock(alert.product, alert.stockQty) })
+          : t("stock.outOfStock")
+      }
+      badge={
+        listedIds.has(alert.id) ? (
+          <Pill tone="success" icon="checkmark" label={t("alerts.listed")} />
+        ) : (
+          <Pill
+            tone="warning"
+            label={t("alerts.order", { qty: formatStock(alert.product, alert.suggestedQty) })}
+          />
+        )
+      }
+      onPress={() => setOpenAlert(alert)}
+    />
+  );
+  return (
+    <>
+      <CardList items={alerts} renderRow={renderRow} ListHeaderComponent={header} {...listProps} />
+      {openAlert && (
+        <RestockSheet
+          alert={openAlert}
+          salesWindowDays={salesWindowDays}
+          footer={
+            !listedIds.has(openAlert.id) && (
+              <Button
+                label={t("alerts.add")}
+                isBusy={isAccepting}
+                onPress={() => acceptAlerts([openAlert])}
+              />
+            )
+          }
+          onClose={() => setOpenAlert(null)}
+        />
+      )}
+    </>
+  );
+}
