@@ -1,3 +1,5 @@
+import { shareFile } from "../files/shareFile";
+
 // In a browser, expo-print ignores its HTML and prints the app's own page.
 export const documents = {
   printHtml(html) {
@@ -14,9 +16,5 @@ export const documents = {
   },
 
   /** Downloads the page, because most desktop browsers have no share sheet. */
-  async shareHtml(html, title) {
-    const href = URL.createObjectURL(new Blob([html], { type: "text/html" }));
-    Object.assign(document.createElement("a"), { href, download: `${title}.html` }).click();
-    URL.revokeObjectURL(href);
-  },
+  shareHtml: (html, title) => shareFile(`${title}.html`, new TextEncoder().encode(html).buffer),
 };
