@@ -3,7 +3,9 @@
 import os
 
 from awning.app import create_app
+from awning.catalog.service import warn_if_catalog_is_empty
 from awning.config import load_production_config
+from awning.extensions import db
 from awning.mail import SmtpMailer
 from awning.payments.gateway import load_payment_gateway
 
@@ -14,3 +16,8 @@ app = create_app(
     payment_gateway=load_payment_gateway(os.environ.get("PAYMENT_GATEWAY")),
 )
 celery_app = app.extensions["celery"]
+
+with app.app_context():
+    warn_if_catalog_is_empty()
+    # Celery forks its workers after this import, and they must not share a connection.
+    db.engine.dispose()

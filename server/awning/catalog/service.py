@@ -1,11 +1,16 @@
+from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from babel.numbers import get_currency_precision
+from flask import current_app
+from sqlalchemy import and_, inspect, select
+from sqlalchemy.exc import OperationalError
 
 from awning.barcodes import get_barcode_key, is_valid_gtin
 from awning.catalog.models import CatalogItem, CatalogPrice
 from awning.extensions import db
+from awning.money import round_amount
 from awning.stores.models import Store
 
 
@@ -14,16 +19,39 @@ def find_catalog_item(store_id: UUID, barcode: str) -> dict[str, Any] | None:
     key = get_barcode_key(barcode)
     if not is_valid_gtin(key):
         return None
-    ref_price = select(CatalogPrice.ref_price).where(
-        CatalogPrice.gtin == int(key), CatalogPrice.currency == Store.currency, Store.id == store_id
-    )
     row = db.session.execute(
-        select(
-            CatalogItem.name,
-            CatalogItem.brand,
-            CatalogItem.spec,
-            CatalogItem.source,
-            ref_price.label("ref_price"),
-        ).where(CatalogItem.gtin == int(key))
+        select(CatalogItem, CatalogPrice.ref_price, Store.currency, Store.currency_decimals)
+        .join_from(CatalogItem, Store, Store.id == store_id)
+        .outerjoin(
+            CatalogPrice,
+            and_(CatalogPrice.gtin == CatalogItem.gtin, CatalogPrice.currency == Store.currency),
+        )
+        .where(CatalogItem.gtin == int(key))
     ).one_or_none()
-    return None if row is None else {"barcode": barcode, **row._asdict()}
+    if row is None:
+        return None
+    item, ref_price, currency, currency_decimals = row
+    # A store may count fewer decimals than CLDR gives its currency.
+    exponent = currency_decimals - get_currency_precision(currency)
+    return {
+        "barcode": barcode,
+        "name": item.name,
+        "brand": item.brand,
+        "spec": item.spec,
+        "source": item.source,
+        "ref_price": ref_price and round_amount(Decimal(ref_price).scaleb(exponent)),
+    }
+
+
+def warn_if_catalog_is_empty() -> None:
+    """Log a warning at start-up, when the database may be unmigrated or unreachable."""
+    try:
+        with db.engine.connect() as connection:
+            has_table = inspect(connection).has_table(CatalogItem.__tablename__)
+            if has_table and connection.scalar(select(CatalogItem.gtin).limit(1)) is None:
+                current_app.logger.warning(
+                    "The barcode catalog is empty, so every new barcode opens quick-add. "
+                    "Load it with `flask catalog import`."
+                )
+    except OperationalError as error:
+        current_app.logger.warning("The barcode catalog cannot be checked: %s", error)

@@ -29,7 +29,7 @@ def index_barcodes(product: Product) -> None:
             BarcodeKey.store_id == product.store_id, BarcodeKey.product_id == product.id
         )
     )
-    assignments = _list_barcode_assignments(product)
+    assignments = list_barcode_assignments(product)
     holders = find_barcode_holders(product.store_id, [barcode for barcode, _ in assignments])
     for barcode, holder in holders.items():
         raise _build_conflict_error(
@@ -46,13 +46,12 @@ def index_barcodes(product: Product) -> None:
     )
 
 
-def _list_barcode_assignments(product: Product) -> list[tuple[str, UUID | None]]:
+def list_barcode_assignments(product: Product) -> list[tuple[str, UUID | None]]:
     if product.is_archived:
         return []
     assignments: list[tuple[str, UUID | None]] = []
-    for variant in product.variants:
-        if not variant.is_archived:
-            assignments += [(barcode, variant.id) for barcode in variant.barcodes]
+    for variant in product.active_variants:
+        assignments += [(barcode, variant.id) for barcode in variant.barcodes]
     for unit in product.unit_conversions:
         if unit.barcode and not unit.is_archived:
             assignments.append((unit.barcode, None))

@@ -55,6 +55,10 @@ class Product(StoreRecord, LastWriteWins):
         order_by="UnitConversion.factor"
     )
 
+    @property
+    def active_variants(self) -> list["Variant"]:
+        return [variant for variant in self.variants if not variant.is_archived]
+
 
 class Variant(StoreRecord, LastWriteWins):
     __tablename__ = "variants"

@@ -46,6 +46,15 @@ def quick_add_product(context: OperationContext, payload: Payload) -> None:
         set_product_cost(product, payload["cost"], context.occurred_at)
 
 
+def apply_product_fields(context: OperationContext, product: Product, values: Payload) -> None:
+    """Set the product's own fields, which exclude its variants and units, and publish it."""
+    if "cost" in values:
+        set_product_cost(product, values.pop("cost"), context.occurred_at)
+    product.apply_fields(values, context.occurred_at)
+    product.name_initials = get_name_initials(product.name)
+    PRODUCTS.publish(product)
+
+
 def find_variants(store_id: UUID, variant_ids: Iterable[UUID]) -> dict[UUID, Variant]:
     """Map each known id to its variant, following merges, with `product` loaded."""
     query = (
@@ -80,13 +89,9 @@ def _apply_changes(context: OperationContext, product: Product, payload: Payload
         _save_variant(context, product, dict(variant_values))
     for unit_values in values.pop("unit_conversions", []):
         _save_unit_conversion(context, product, dict(unit_values))
-    if "cost" in values:
-        set_product_cost(product, values.pop("cost"), context.occurred_at)
-    product.apply_fields(values, context.occurred_at)
-    product.name_initials = get_name_initials(product.name)
+    apply_product_fields(context, product, values)
     db.session.flush()
     index_barcodes(product)
-    PRODUCTS.publish(product)
 
 
 def _save_variant(context: OperationContext, product: Product, values: Payload) -> None:

@@ -1,0 +1,88 @@
+"""The values of spreadsheet cells, and the parsers that need nothing but the cell."""
+
+import re
+from datetime import date
+from decimal import Context, Decimal
+from typing import Any
+from unicodedata import normalize
+
+from awning.barcodes import is_valid_gtin
+from awning.limits import MAX_BARCODE_LENGTH, MAX_NAME_LENGTH
+from awning.products.schemas import MAX_BARCODES_PER_VARIANT
+
+# A CSV file has only text. An empty cell is "".
+Cell = str | Decimal | date
+
+BLANK_CHARACTERS = re.compile(r"[\s\x00-\x1f\u200b\ufeff\ufffe\uffff\ud800-\udfff]+")
+BARCODE_SEPARATOR = re.compile(r"[,;|、]|(?<=\d{8}) (?=\d{8})")
+SPACED_DIGITS = re.compile(r"[\d ]+")
+THOUSANDS_GROUPS = re.compile(r"\d{1,3}(?:[,.'’]\d{3}){2,}")
+# The ways in which people stop a spreadsheet from reading a code as a number, or fail to.
+WRAPPED_DIGITS = re.compile(r"""(?:'|=")?(\d+)(?:"|[.,]0{1,2})?""")
+SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
+TRUE_WORDS = {"y", "yes", "true", "1", "x", "是"}
+FALSE_WORDS = {"n", "no", "false", "0", "否"}
+
+
+class CellError(Exception):
+    """An unusable value. The app translates `code`, with `details` as interpolation values."""
+
+    def __init__(self, code: str, **details: Any) -> None:
+        super().__init__(code)
+        self.code = code
+        self.details = details
+
+
+def create_number(text: str) -> Decimal:
+    """Keep the 15 significant digits that spreadsheets show; further ones are binary error."""
+    return Context(prec=15).create_decimal(text)
+
+
+def clean_text(cell: object) -> str:
+    """Return one trimmed line, with each run of blank or control characters as one space."""
+    return BLANK_CHARACTERS.sub(" ", str(cell)).strip()
+
+
+def parse_text(cell: Cell) -> str:
+    text = str(cell)
+    if len(text) > MAX_NAME_LENGTH:
+        raise CellError("too_long", limit=MAX_NAME_LENGTH)
+    return text
+
+
+def parse_boolean(cell: Cell) -> bool:
+    word = str(cell).casefold()
+    if word not in TRUE_WORDS and word not in FALSE_WORDS:
+        raise CellError("not_yes_or_no")
+    return word in TRUE_WORDS
+
+
+def parse_code(cell: Cell) -> str:
+    """Return an identifier such as a barcode or a phone number, unless it has lost digits."""
+    code = normalize("NFKC", str(cell))
+    if SCIENTIFIC_NOTATION.fullmatch(code):
+        raise CellError("scientific_notation")
+    if THOUSANDS_GROUPS.fullmatch(code):
+        return re.sub(r"\D", "", code)
+    wrapped_digits = WRAPPED_DIGITS.fullmatch(code)
+    return wrapped_digits[1] if wrapped_digits else code
+
+
+def parse_barcodes(cell: Cell) -> list[str]:
+    parts = [part.strip() for part in BARCODE_SEPARATOR.split(parse_code(cell))]
+    barcodes = list(dict.fromkeys(_parse_barcode(part) for part in parts if part))
+    if len(barcodes) > MAX_BARCODES_PER_VARIANT:
+        raise CellError("too_many_barcodes", limit=MAX_BARCODES_PER_VARIANT)
+    return barcodes
+
+
+def _parse_barcode(text: str) -> str:
+    if len(text) > MAX_BARCODE_LENGTH:
+        raise CellError("too_long", limit=MAX_BARCODE_LENGTH)
+    if not SPACED_DIGITS.fullmatch(text):
+        return text
+    digits = text.replace(" ", "")
+    # 6.90123E+12, formatted as a number again, is 6901230000000.
+    if len(digits) >= 12 and not digits[6:].strip("0") and not is_valid_gtin(digits):
+        raise CellError("scientific_notation")
+    return digits

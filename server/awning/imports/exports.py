@@ -1,0 +1,67 @@
+"""Lists products and members under titles that the import recognises."""
+
+from collections.abc import Iterator, Sequence
+from decimal import Decimal
+from uuid import UUID
+
+from awning.imports import store_records
+from awning.imports.cells import Cell
+from awning.imports.spreadsheets import write_spreadsheet
+from awning.stores.models import Store
+from awning.stores.service import get_store
+
+Rows = Iterator[Sequence[Cell | None]]
+
+PRODUCT_TITLES = (
+    *("Name", "Size", "Colour", "Barcode", "Category", "Price", "Cost", "Stock", "Unit"),
+    *("Sold by weight", "Scale item code", "Tax rate (%)", "Favourite", "Awning ID"),
+)
+MEMBER_TITLES = ("Name", "Phone", "Birthday", "Points", "Balance", "Total spent")
+
+
+def export_records(store_id: UUID, kind: str, file_format: str) -> bytes:
+    list_rows = _list_product_rows if kind == "products" else _list_member_rows
+    return write_spreadsheet(file_format, list_rows(get_store(store_id)))
+
+
+def _list_product_rows(store: Store) -> Rows:
+    category_names = store_records.get_category_names(store.id)
+    stock = store_records.get_counted_stock(store.id)
+    yield PRODUCT_TITLES
+    for product in store_records.list_active_products(store.id):
+        for variant in product.active_variants:
+            yield (
+                product.name,
+                variant.attrs.get("size"),
+                variant.attrs.get("color"),
+                " | ".join(variant.barcodes),
+                category_names.get(product.category_id) if product.category_id else None,
+                _convert_amount(store, product.price if variant.price is None else variant.price),
+                _convert_amount(store, product.cost),
+                stock.get(variant.id),
+                product.main_unit,
+                "Y" if product.weighed else "N",
+                product.scale_item_code,
+                product.tax_rate.scaleb(2),
+                "Y" if product.is_favorite else "N",
+                str(variant.id),
+            )
+
+
+def _list_member_rows(store: Store) -> Rows:
+    yield MEMBER_TITLES
+    for member in store_records.list_active_members(store.id):
+        balance = _convert_amount(store, member.balance)
+        lifetime_spend = _convert_amount(store, member.lifetime_spend)
+        yield (
+            member.name,
+            member.phone,
+            member.birthday,
+            Decimal(member.points),
+            balance,
+            lifetime_spend,
+        )
+
+
+def _convert_amount(store: Store, amount: Decimal | int | None) -> Decimal | None:
+    return None if amount is None else Decimal(amount).scaleb(-store.currency_decimals)
