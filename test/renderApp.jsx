@@ -29,7 +29,10 @@ export async function renderDevice(device, path = "") {
 /** Presses the frontmost control named `name`: a sheet's comes after the screen's. */
 export async function pressButton(name, role = "button") {
   const controls = await screen.findAllByRole(role, { name });
-  await act(async () => fireEvent.press(controls.at(-1)));
+  // The handler's own promise may wait for a dialog, so it is not returned.
+  await act(async () => {
+    fireEvent.press(controls.at(-1));
+  });
 }
 
 export async function fillField(label, text) {

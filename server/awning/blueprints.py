@@ -13,10 +13,18 @@ from awning.intakes.routes import blueprint as intakes_blueprint
 from awning.inventory.routes import blueprint as inventory_blueprint
 from awning.members.routes import blueprint as members_blueprint
 from awning.payments.routes import blueprint as payments_blueprint
+from awning.plans.routes import blueprint as plans_blueprint
+from awning.posters.routes import blueprint as posters_blueprint
 from awning.products.routes import blueprint as products_blueprint
 from awning.refunds.routes import blueprint as refunds_blueprint
+from awning.reports.routes import blueprint as reports_blueprint
 from awning.sales.routes import blueprint as sales_blueprint
+from awning.shifts.routes import blueprint as shifts_blueprint
+from awning.staff.routes import blueprint as staff_blueprint
 from awning.stores.routes import blueprint as stores_blueprint
+from awning.support.commands import commands as support_commands
+from awning.support.console import register_console
+from awning.support.routes import blueprint as support_blueprint
 from awning.sync.commands import commands as sync_commands
 from awning.sync.routes import blueprint as sync_blueprint
 from awning.sync.schemas import OperationPayloadsSchema
@@ -36,10 +44,18 @@ def register_blueprints(app: Flask, api: Api) -> None:
     api.register_blueprint(inventory_blueprint)
     api.register_blueprint(intakes_blueprint)
     api.register_blueprint(alerts_blueprint)
+    api.register_blueprint(support_blueprint)
+    api.register_blueprint(reports_blueprint)
+    api.register_blueprint(posters_blueprint)
+    api.register_blueprint(plans_blueprint)
+    api.register_blueprint(staff_blueprint)
+    api.register_blueprint(shifts_blueprint)
     api.register_blueprint(sync_blueprint)
     api.spec.components.schema("OperationPayloads", schema=OperationPayloadsSchema)
+    register_console(app)
 
     app.cli.add_command(catalog_commands)
     app.cli.add_command(imports_commands)
     app.cli.add_command(intakes_commands)
+    app.cli.add_command(support_commands)
     app.cli.add_command(sync_commands)

@@ -12,6 +12,12 @@ import { createImportsApi } from "./imports";
 import { createInventoryApi } from "./inventory";
 import { createIntakesApi } from "./intakes";
 import { createAlertsApi } from "./alerts";
+import { createSupportApi } from "./support";
+import { createReportsApi } from "./reports";
+import { createPostersApi } from "./posters";
+import { createPlansApi } from "./plans";
+import { createStaffApi } from "./staff";
+import { createShiftsApi } from "./shifts";
 import { createSyncApi } from "./sync";
 
 export function createApi(client) {
@@ -35,6 +41,12 @@ export function createApi(client) {
     inventory: createInventoryApi(client),
     intakes: createIntakesApi(client),
     alerts: createAlertsApi(client),
+    support: createSupportApi(client),
+    reports: createReportsApi(client),
+    posters: createPostersApi(client),
+    plans: createPlansApi(client),
+    staff: createStaffApi(client),
+    shifts: createShiftsApi(client),
     sync: createSyncApi(client),
   };
 }

@@ -8,6 +8,11 @@ import { importRoutes } from "../screens/imports/routes";
 import { memberRoutes } from "../screens/members/routes";
 import { promotionRoutes } from "../screens/promotions/routes";
 import { refundRoutes } from "../screens/refunds/routes";
+import { supportRoutes } from "../screens/support/routes";
+import { reportRoutes } from "../screens/reports/routes";
+import { shiftRoutes } from "../screens/shifts/routes";
+import { staffRoutes } from "../screens/staff/routes";
+import { marketingRoutes } from "../screens/marketing/routes";
 import { syncRoutes } from "../screens/sync/routes";
 
 /**
@@ -25,6 +30,11 @@ export const ROUTES = [
   ...memberRoutes,
   ...promotionRoutes,
   ...refundRoutes,
+  ...supportRoutes,
+  ...reportRoutes,
+  ...shiftRoutes,
+  ...staffRoutes,
+  ...marketingRoutes,
   ...syncRoutes,
 ];
 

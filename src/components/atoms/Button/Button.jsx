@@ -30,6 +30,7 @@ export default function Button({
   const textProps = { variant: isCompact ? "strong" : "heading", color: foreground };
   return (
     <Touchable
+      aria-label={value && `${label} ${value}`}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : onPress}
       style={[

@@ -1,0 +1,3 @@
+from flask_smorest import Blueprint
+
+blueprint = Blueprint("plans", __name__)
