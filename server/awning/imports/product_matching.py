@@ -72,9 +72,13 @@ def match_rows(
 
 
 def list_new_barcodes(row: ProductRow, variant: Variant) -> list[str]:
-    # A spreadsheet program may have dropped the leading zeros of an exported code.
-    known_keys = {get_barcode_key(barcode).lstrip("0") for barcode in variant.barcodes}
-    return [code for code in row.barcodes if get_barcode_key(code).lstrip("0") not in known_keys]
+    """Part of a saved barcode is not new: it has lost leading zeros or was split at a comma."""
+    known_text = " ".join([*variant.barcodes, *map(get_barcode_key, variant.barcodes)])
+    return [
+        barcode
+        for barcode in row.barcodes
+        if barcode not in known_text and get_barcode_key(barcode) not in known_text
+    ]
 
 
 def _get_label(name: str, attrs: dict[str, Any]) -> tuple[str, ...]:

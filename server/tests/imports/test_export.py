@@ -14,7 +14,9 @@ def export_file(owner):
 @pytest.mark.parametrize("file_format", ["csv", "xlsx"])
 def test_exported_products_import_unchanged(owner, post_file, export_file, file_format):
     category = owner.apply("category.save", {"id": generate_id(), "name": "Tea > Green"})
-    owner.create_product(name="=1+1", barcodes=["00123", "036000291452"], cost=33.3333, stock=0)
+    owner.create_product(
+        name="=1+1", barcodes=["00123", "A,1", "036000291452"], cost=33.3333, stock=0
+    )
     owner.create_product(name="'-5\"\n绿茶\x07", categoryId=category["id"], taxRate=0.08875)
     owner.create_product(name="Plums", weighed=True, scaleItemCode="00042", stock=1.125)
     variants = [

@@ -75,6 +75,18 @@ describe("the list", () => {
     expect(await screen.findByLabelText("Barcode")).toHaveDisplayValue("6901234567892");
   });
 
+  test("suggests the catalog's name and price for a scanned barcode", async () => {
+    const app = await renderProducts();
+    app.server.catalogItems = [
+      { barcode: "6901234567892", name: "Cola", brand: "", spec: "", refPrice: 130 },
+    ];
+
+    await app.scanCode("6901234567892");
+
+    expect(await screen.findByDisplayValue("Cola")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Price")).toHaveDisplayValue("1.30");
+  });
+
   test("moves the selection to a category", async () => {
     const app = await renderProducts();
 

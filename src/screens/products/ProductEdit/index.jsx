@@ -14,6 +14,7 @@ import { useProductLinks } from "../useProductLinks";
 import DetailsSection from "./DetailsSection";
 import PriceSection from "./PriceSection";
 import UnitsSection from "./UnitsSection";
+import { useCatalogSuggestion } from "./useCatalogSuggestion";
 import { useProductForm } from "./useProductForm";
 import VariantsSection from "./VariantsSection";
 
@@ -38,6 +39,7 @@ export default function ProductEditScreen({ route }) {
 function ProductForm({ product, barcode }) {
   const { t } = useTranslation();
   const form = useProductForm(product, barcode);
+  useCatalogSuggestion(form, barcode);
   const links = useProductLinks(product);
   const setArchived = useArchiving();
   const [restoreProduct] = useAction(() => setArchived([product], false));

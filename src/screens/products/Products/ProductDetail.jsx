@@ -44,11 +44,13 @@ export function ProductPane({ product }) {
     <>
       <ScrollBody>
         <ProductDetail product={product} />
-        <Card isList>
-          {links.map((link) => (
-            <ListRow key={link.title} {...link} />
-          ))}
-        </Card>
+        {links.length > 0 && (
+          <Card isList>
+            {links.map((link) => (
+              <ListRow key={link.title} {...link} />
+            ))}
+          </Card>
+        )}
       </ScrollBody>
       {canEdit && (
         <FooterBar>
