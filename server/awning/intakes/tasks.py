@@ -7,7 +7,6 @@ from flask import current_app
 from PIL import Image
 from sqlalchemy import update
 
-from awning.database import get_current_time
 from awning.errors import ApiError
 from awning.extensions import db
 from awning.images.models import StoredImage
@@ -22,9 +21,9 @@ from awning.stores.models import Store
 @shared_task
 def recognise_intake(store_id: UUID, intake_id: UUID) -> None:
     intake = find_record(Intake, store_id, intake_id)
-    deadline = intake.recognition_deadline if intake else None
-    if intake is None or deadline is None or deadline < get_current_time():
+    if intake is None or intake.status != IntakeStatus.RECOGNISING:
         return
+    deadline = intake.recognition_deadline
     try:
         values = _read_intake(intake)
     except ApiError as error:
@@ -44,13 +43,13 @@ def recognise_intake(store_id: UUID, intake_id: UUID) -> None:
 
 
 def _read_intake(intake: Intake) -> dict[str, Any]:
-    store_id = intake.store_id
+    store_id, deadline = intake.store_id, intake.recognition_deadline
     currency_decimals = db.session.get_one(Store, store_id).currency_decimals
     images = (get_record(StoredImage, store_id, image_id) for image_id in intake.image_ids)
     pages = [Image.open(BytesIO(image.content)) for image in images]
     # Releases the connection for the seconds that OCR takes.
     db.session.rollback()
-    note = recognise_note(pages, currency_decimals)
+    note = recognise_note(pages, currency_decimals, deadline)
     supplier_id = find_supplier_id(store_id, note.heading)
     return {
         "status": IntakeStatus.REVIEW,

@@ -1,5 +1,6 @@
 """Locates the quantity, cost and amount columns: by arithmetic first, then by the header."""
 
+import re
 from collections.abc import Iterable, Iterator
 from decimal import Decimal
 from itertools import combinations, product
@@ -15,12 +16,29 @@ Columns = dict[ColumnRole, Span]
 
 ROUNDING_TOLERANCE = Decimal("0.0051")
 MAX_NUMBERS_PER_ROW = 10
+MULTIPLICATION_PATTERN = re.compile(r"\W?[\d.,]+\D{0,8}[@xX×*]\D{0,4}[\d.,]+\D{0,8}")
 # A larger number is a barcode or a phone number.
 MAX_CELL_VALUE = 10**8
 
 
 def is_product_equal(qty: Decimal, cost: Decimal, amount: Decimal) -> bool:
     return abs(qty * cost - amount) < ROUNDING_TOLERANCE
+
+
+def gather_split_figures(rows: list[Row]) -> None:
+    """Move an amount that is printed beside the name to the adjacent row that reads "2 @ 1.50"."""
+    for index, row in enumerate(rows):
+        if len(row.numbers) != 2 or not MULTIPLICATION_PATTERN.fullmatch(row.text):
+            continue
+        qty, cost = (number.value for number in row.numbers)
+        for other_row in rows[max(index - 1, 0) : index] + rows[index + 1 : index + 2]:
+            is_name_row = other_row.numbers and not MULTIPLICATION_PATTERN.match(other_row.text)
+            if is_name_row and is_product_equal(qty, cost, other_row.numbers[-1].value):
+                amount_index = other_row.words.index(other_row.numbers[-1])
+                if amount_index > 0:
+                    row.words += other_row.words[amount_index:]
+                    del other_row.words[amount_index:]
+                    break
 
 
 def locate_columns(rows: list[Row], header: Header) -> Columns:
@@ -31,7 +49,10 @@ def locate_columns(rows: list[Row], header: Header) -> Columns:
         triples = [cells for cells in triples if cells[ColumnRole.AMOUNT].decimal_places]
     groups = ([cells for cells in triples if _is_aligned(cells, {**seed})] for seed in triples)
     group = max(groups, key=lambda group: _score_group(group, header), default=[])
-    if not group:
+    complete_count = sum(
+        len(read_cells(row, header_columns, header)) == len(header_columns) for row in rows
+    )
+    if not group or (ColumnRole.QTY in header_columns and 2 * len(group) < complete_count):
         return header_columns
     return {role: _get_median_span(cells[role] for cells in group) for role in NUMERIC_ROLES}
 
@@ -75,14 +96,17 @@ def _list_consistent_triples(row: Row, header: Header) -> Iterator[Cells]:
 
 
 def _is_cost_first(first: Number, second: Number, header: Header) -> bool:
-    roles = header.roles
-    if {first.decimal_places, second.decimal_places} == {0, 2} and not (
-        header.find_role(first) and header.find_role(second)
-    ):
-        return first.decimal_places == 2
-    if ColumnRole.QTY in roles and ColumnRole.COST in roles:
-        return roles.index(ColumnRole.COST) < roles.index(ColumnRole.QTY)
-    return first.decimal_places == 2 and second.decimal_places != 2
+    """Decide by the headers above the numbers, then by their form, then by the header's order."""
+    cell_roles = (header.find_role(first), header.find_role(second))
+    if set(cell_roles) == {ColumnRole.QTY, ColumnRole.COST}:
+        return cell_roles[0] == ColumnRole.COST
+    is_first_money, is_second_money = (
+        number.decimal_places == 2 and not find_unit(number.suffix) for number in (first, second)
+    )
+    if is_first_money != is_second_money:
+        return is_first_money
+    roles = [role for role in header.roles if role in (ColumnRole.QTY, ColumnRole.COST)]
+    return ColumnRole.QTY in roles and roles[0] == ColumnRole.COST
 
 
 def _is_aligned(cells: Cells, columns: Columns, max_gap: float = 0.5) -> bool:

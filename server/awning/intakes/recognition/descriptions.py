@@ -62,6 +62,8 @@ def attach_text_rows(items: list[Item], text_rows: list[Row], header: Header) ->
         min_boundary_gap = max(gaps) * (0.9 if is_centered else 0.65)
         boundaries = [index for index, gap in enumerate(gaps) if gap >= min_boundary_gap]
         boundary = boundaries[0] if is_text_above else boundaries[-1]
+        if not is_centered and _has_name(previous, header) != _has_name(following, header):
+            boundary = 0 if _has_name(previous, header) or previous.text_rows else len(rows)
         previous.text_rows += _take_adjacent_rows(previous.row, rows[:boundary])
         following.text_rows += _take_adjacent_rows(following.row, rows[boundary:][::-1])
     if is_centered or not is_text_above:
@@ -134,15 +136,18 @@ def _list_name_words(item: Item, row: Row, header: Header) -> list[Word]:
         if word.left < min(money_lefts, default=float("inf"))
         and word not in used_words
         and not _is_in_code_column(word, header)
-        and not _is_other_cell(word, header)
+        and not _is_other_cell(word, row, header)
     ]
     return words[:-1] if words and words[-1].text in ("x", "X", "RM") else words
 
 
-def _is_other_cell(word: Word, header: Header) -> bool:
+def _is_other_cell(word: Word, row: Row, header: Header) -> bool:
     role = header.find_role(word)
     if isinstance(word, Number) and not word.suffix:
-        return word.decimal_places == 2 or role in (ColumnRole.INDEX, ColumnRole.OTHER)
+        index = row.words.index(word)
+        is_isolated = index > 0 and all(map(row.is_separate, row.words[index : index + 2]))
+        is_count = is_isolated and role != ColumnRole.NAME and not CODE_PATTERN.fullmatch(word.text)
+        return is_count or word.decimal_places == 2 or role in (ColumnRole.INDEX, ColumnRole.OTHER)
     return role == ColumnRole.OTHER
 
 

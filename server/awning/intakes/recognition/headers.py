@@ -39,13 +39,15 @@ class Header:
 
 
 def find_header(rows: list[Row]) -> Header:
-    """Return the header with the most numeric roles; the first one wins a tie."""
-    headers = [_read_header(rows, index) for index, row in enumerate(rows) if is_header_row(row)]
+    """Return the header with the most roles. In a tie, the one whose first row has the most wins."""
+    indexes = [index for index, row in enumerate(rows) if _is_header_row(row)]
+    indexes.sort(key=lambda index: -_score_header(Header(_read_cells(rows[index]), index)))
+    headers = [_read_header(rows, index) for index in indexes]
     table_headers = [header for header in headers if _score_header(header) >= 2]
     return max(table_headers, key=_score_header, default=Header([], 0))
 
 
-def is_header_row(row: Row) -> bool:
+def _is_header_row(row: Row) -> bool:
     has_amount = any(number.decimal_places for number in row.numbers)
     return not has_amount and measure_coverage(HEADER_PATTERN, row.text) >= 0.6
 
@@ -88,6 +90,8 @@ def _read_cells(row: Row) -> list[HeaderCell]:
     spans: list[Span] = []
     for word in row.words:
         letters = extract_letters(word.text)
+        if letters.isascii() and measure_coverage(HEADER_PATTERN, letters) < 0.5:
+            continue
         # Chinese headers are often letter-spaced, so only a gap between Latin words ends a cell.
         if spans and letters.isascii() and word.left - spans[-1].right > 0.6 * word.height:
             text += " "

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Iterator
 from functools import cache
-from itertools import accumulate, pairwise
+from itertools import accumulate, islice, pairwise
 from threading import Lock
 from typing import Any
 
@@ -51,7 +51,8 @@ def read_words(page: Image.Image) -> list[Word]:
             image = cv2.rotate(image, cv2.ROTATE_180)
             boxes = [_rotate_box(box, image) for box in boxes]
         words = [word for box in boxes for word in _read_box(image, box)]
-        for box in _find_undetected_boxes(image, boxes, line_height):
+        # A textured background has far more specks than a table has missed cells.
+        for box in islice(_find_undetected_boxes(image, boxes, line_height), len(boxes)):
             words += [word for word in _read_box(image, box) if word.confidence > 0.8]
     return words
 

@@ -93,8 +93,19 @@ def group_rows(raw_words: Iterable[Word]) -> list[Row]:
         if row is None or offsets[row] > 0.42 * max(word.height, row.height):
             row = Row([])
             rows.append(row)
+        elif group_separator == "." and _continues_amount(row.words[-1], word):
+            thousands = row.words.pop()
+            word = replace(word, left=thousands.left, text=thousands.text + word.text)
         row.words.append(_parse_number(word, group_separator) or word)
     return sorted(rows, key=lambda row: row.middle)
+
+
+def _continues_amount(previous: Word, word: Word) -> bool:
+    """Tell whether the two words are one amount whose thousands a space separates: 1 472,04."""
+    is_adjacent = word.measure_gap(previous) < 0.4 * word.height
+    return is_adjacent and bool(
+        re.fullmatch(r"\d{1,3} \d{3},\d\d\D?", f"{previous.text} {word.text}")
+    )
 
 
 def _split_cells(word: Word) -> Iterator[Word]:

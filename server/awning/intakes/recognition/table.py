@@ -9,6 +9,7 @@ from awning.intakes.recognition.columns import (
     MAX_CELL_VALUE,
     Cells,
     Columns,
+    gather_split_figures,
     locate_columns,
     read_cells,
 )
@@ -20,8 +21,10 @@ from awning.intakes.recognition.descriptions import (
 )
 from awning.intakes.recognition.figures import Figures, LineFlag, read_figures
 from awning.intakes.recognition.headers import find_header
+from awning.intakes.recognition.levelling import level_by_header
 from awning.intakes.recognition.rows import Row, Word, group_rows
 from awning.intakes.recognition.vocabulary import (
+    NOTE_TITLE_PATTERN,
     SUMMARY_PATTERN,
     TOTAL_PATTERN,
     ColumnRole,
@@ -48,7 +51,17 @@ class Table:
 
 def read_table(words: list[Word]) -> Table:
     """Return a table without lines unless a header or arithmetic shows that it lists goods."""
-    rows = group_rows(words)
+    tables = [_read_rows(group_rows(version)) for version in (words, level_by_header(words))]
+    return max(tables, key=_score_table)
+
+
+def _score_table(table: Table) -> tuple[int, int]:
+    named_lines = [figures for description, figures in table.lines if description.name]
+    return sum(figures.is_verified for figures in named_lines), len(named_lines)
+
+
+def _read_rows(rows: list[Row]) -> Table:
+    gather_split_figures(rows)
     header = find_header(rows)
     body = [row for row in rows[header.body_index :] if not _is_summary_row(row)]
     total_rows = [row for row in rows[header.body_index :] if _is_total_row(row)]
@@ -60,6 +73,9 @@ def read_table(words: list[Word]) -> Table:
     items = _select_items(items, columns, total_rows, has_header=bool(header.cells))
     figures = [read_figures(item.row, item.cells, columns) for item in items]
     if not items or not _is_credible(items, figures, has_header=bool(header.cells)):
+        return Table()
+
+    if len(columns) == 1 and not _is_packing_list(rows, items):
         return Table()
 
     item_rows = [item.row for item in items]
@@ -102,8 +118,12 @@ def _select_items(
     return [
         item
         for item in items
-        if item.row.middle < bottom and (item.row.middle >= top or len(item.cells) == len(columns))
+        if item.row.middle < bottom and (item.row.middle >= top or _has_decimal_amount(item))
     ]
+
+
+def _has_decimal_amount(item: Item) -> bool:
+    return ColumnRole.AMOUNT in item.cells and item.cells[ColumnRole.AMOUNT].decimal_places > 0
 
 
 def _has_enough_cells(row: Row, cells: Cells, columns: Columns) -> bool:
@@ -118,7 +138,14 @@ def _has_enough_cells(row: Row, cells: Cells, columns: Columns) -> bool:
 
 
 def _is_credible(items: list[Item], figures: list[Figures], has_header: bool) -> bool:
-    if 2 * sum(line.is_verified for line in figures) > len(figures):
+    checked_count = sum(len(item.cells) > 1 for item in items)
+    if 2 * sum(line.is_verified for line in figures) > checked_count:
         return True
     confidence = fmean(word.confidence for item in items for word in item.row.words)
     return has_header and confidence >= MIN_UNVERIFIED_TABLE_CONFIDENCE
+
+
+def _is_packing_list(rows: list[Row], items: list[Item]) -> bool:
+    """Tell a note without prices from a list of measures, such as a recipe or a nutrition label."""
+    has_count = any(not item.cells[ColumnRole.QTY].suffix for item in items)
+    return has_count or any(NOTE_TITLE_PATTERN.search(row.text.lower()) for row in rows)

@@ -40,6 +40,7 @@ HEADER_WORDS = {
     ColumnRole.OTHER: """ordered qtyordered orderedqty orderqty quantityordered backorder
         backordered disc discount tax taxes taxcode taxrate taxamount vat vatrate vatamount gst rrp
         msrp retail retailprice pack packsize casesize remarks remark notes batch lot expiry hsn
+        unitscase unitspercase percase
         订货数量 订购数量 折扣 税率 税额 零售价 售价 建议售价 备注 批号 生产日期 保质期 产地""",
 }
 
@@ -76,12 +77,13 @@ def compile_words(words: Iterable[str]) -> re.Pattern[str]:
 
 
 HEADER_PATTERN = compile_words(ROLES_BY_HEADER_WORD)
+NOTE_TITLE_PATTERN = re.compile("deliver|invoice|packing|d[ei]spatch|order|[货库售]单")
 TOTAL_PATTERN = re.compile("to[tl]a[li]|amountdue|balancedue|[合总小共][计計]|总金?额|应[收付]")
 # The words of a row that summarises the goods instead of listing one.
 SUMMARY_WORDS = """total sub grand net nett gross goods amount amt balance due payable item
     items qty quantity sales discount disc tax vat gst incl inclusive excl exclusive rounding adj
     adjustment cash change paid payment shipping freight carriage delivery charge fee carried
-    brought forward page invoice order final type
+    brought forward page invoice order final type fuel surcharge card
     合计 合計 总计 小计 共计 总 本页 金额 数量 大写 小写 人民币 应收 应付 实收 实付 优惠 折扣
     运费 税额 找零 零 壹 贰 叁 肆 伍 陆 柒 捌 玖 拾 佰 仟 万 元 角 分 整"""
 SUMMARY_PATTERN = compile_words(SUMMARY_WORDS.split())
@@ -98,4 +100,4 @@ def measure_coverage(pattern: re.Pattern[str], text: str) -> float:
 
 
 def find_unit(text: str) -> str | None:
-    return UNITS_BY_WORD.get(text.lower().strip(".,()/"))
+    return UNITS_BY_WORD.get(text.lower().strip(".,()"))

@@ -18,7 +18,7 @@ export default function IntakeResult({ lines }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
-  const total = sumAmounts(lines, (line) => getIntakeLineAmount(line));
+  const total = sumAmounts(lines, getIntakeLineAmount);
   const lineCount = t("intakes.lineCount", { count: lines.length });
   const footer = (
     <>

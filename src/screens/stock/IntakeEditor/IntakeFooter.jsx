@@ -23,7 +23,7 @@ export default function IntakeFooter({ draft, noteTotal, problemLines, onOpenLin
   const { formatMoney } = useFormatters();
   const stockLevels = useCollection("stockLevels");
   const [isShelfSheetOpen, setIsShelfSheetOpen] = useState(false);
-  const total = sumAmounts(draft.lines, (line) => getIntakeLineAmount(line));
+  const total = sumAmounts(draft.lines, getIntakeLineAmount);
   const uncountedVariants = listUncountedVariants(draft.lines, stockLevels).filter(
     (entry) => !entry.isNewProduct,
   );

@@ -7,7 +7,7 @@ import Row from "../../../components/atoms/Row/Row";
 export default function LineActions({ line, editor, children }) {
   const { t } = useTranslation();
   return (
-    <Row gap="xs">
+    <Row>
       <IconButton
         icon="trash-outline"
         color="error"

@@ -26,10 +26,6 @@ export default function IntakeReviewScreen({ navigation, route }) {
   const query = useIntakeQuery(intakeId);
   const [receivedLines, setReceivedLines] = useState(null);
 
-  async function discardIntake() {
-    await api.intakes.discardIntake(intakeId);
-  }
-
   function renderIntake(intake) {
     if (intake.status === "confirmed") return <IntakeDetailContent intakeId={intakeId} />;
     if (intake.status === "failed")
@@ -66,7 +62,7 @@ export default function IntakeReviewScreen({ navigation, route }) {
             {...props}
             note={intake}
             onConfirm={setReceivedLines}
-            onDiscard={discardIntake}
+            onDiscard={() => api.intakes.discardIntake(intakeId)}
           />
         )}
       </SavedDraft>

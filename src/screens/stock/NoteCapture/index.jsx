@@ -42,30 +42,19 @@ export default function NoteCaptureScreen({ navigation }) {
     }
   });
 
-  const otherSources = (
-    <>
-      <Chip
-        icon="images-outline"
-        label={t("photos.choose")}
-        isDisabled={isUploading}
-        onPress={addFromGallery}
-      />
-      <Chip
-        icon="document-outline"
-        label={t("capture.choosePdf")}
-        isDisabled={isUploading}
-        onPress={addPdf}
-      />
-    </>
-  );
+  const cameraSource = { icon: "camera-outline", label: t("photos.take"), onPress: addFromCamera };
+  const otherSources = [
+    { icon: "images-outline", label: t("photos.choose"), onPress: addFromGallery },
+    { icon: "document-outline", label: t("capture.choosePdf"), onPress: addPdf },
+  ];
   if (files.length === 0) {
     return (
-      <Screen
-        footer={<Button icon="camera-outline" label={t("photos.take")} onPress={addFromCamera} />}
-      >
+      <Screen footer={<Button {...cameraSource} />}>
         <EmptyState icon="scan-outline" title={t("capture.title")} message={t("capture.tips")}>
           <Row isWrapping justify="center">
-            {otherSources}
+            {otherSources.map((source) => (
+              <Chip key={source.label} {...source} />
+            ))}
           </Row>
         </EmptyState>
       </Screen>
@@ -94,7 +83,7 @@ export default function NoteCaptureScreen({ navigation }) {
         <Card isList>
           {files.map((file, index) => (
             <FileRow
-              key={`${index}-${file.uri.slice(-40)}`}
+              key={index}
               file={file}
               number={index + 1}
               isLocked={isUploading}
@@ -103,15 +92,11 @@ export default function NoteCaptureScreen({ navigation }) {
           ))}
         </Card>
         <Section title={t("capture.morePages")}>
-          <Row isWrapping>
-            <Chip
-              icon="camera-outline"
-              label={t("photos.take")}
-              isDisabled={isUploading}
-              onPress={addFromCamera}
-            />
-            {otherSources}
-          </Row>
+          <Card isList>
+            {[cameraSource, ...otherSources].map(({ label, ...source }) => (
+              <ListRow key={label} hasChevron title={label} isDisabled={isUploading} {...source} />
+            ))}
+          </Card>
         </Section>
       </ScrollBody>
     </Screen>

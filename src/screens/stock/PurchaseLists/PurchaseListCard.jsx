@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
 import Row from "../../../components/atoms/Row/Row";
+import Stack from "../../../components/atoms/Stack/Stack";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
 import { sumAmounts } from "../../../domain/money";
 import { getIntakeLineAmount } from "../../../domain/stock/intakeLines";
@@ -14,10 +15,11 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { useRegister } from "../../../hooks/useRegister";
 import { loadStockDrafts, putStockDraft } from "../../../state/stockDrafts";
 import { useUnitCosts } from "../parts/useUnitCosts";
+import SupplierField from "../Suppliers/SupplierField";
 import OrderSheet from "./OrderSheet";
 
 /** The `items` to order from `supplier`, which is null for items without one. */
-export default function PurchaseListCard({ supplier, items, onEditItem }) {
+export default function PurchaseListCard({ supplier, items, onEditItem, onSave }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const register = useRegister();
@@ -25,7 +27,7 @@ export default function PurchaseListCard({ supplier, items, onEditItem }) {
   const costs = useUnitCosts(items);
   const [isOrderOpen, setIsOrderOpen] = useState(false);
   const lines = items.map((item) => convertPurchaseItem(item, costs.get(item.productId)));
-  const total = sumAmounts(lines, (line) => getIntakeLineAmount(line));
+  const total = sumAmounts(lines, getIntakeLineAmount);
 
   const [handleReceive] = useAction(async () => {
     const supplierId = supplier?.id ?? null;
@@ -39,6 +41,10 @@ export default function PurchaseListCard({ supplier, items, onEditItem }) {
     navigation.navigate("IntakeEntry", { draftKey });
   });
 
+  const [handleSupplier] = useAction((supplierId) =>
+    onSave(items.map(({ id, qty }) => ({ id, qty, supplierId }))),
+  );
+
   const details = [
     t("common.itemCount", { count: items.length }),
     total > 0 && t("purchases.estimate", { amount: formatMoney(total) }),
@@ -50,6 +56,11 @@ export default function PurchaseListCard({ supplier, items, onEditItem }) {
         title={supplier?.name ?? t("suppliers.none")}
         subtitle={details.filter(Boolean).join(" · ")}
       />
+      {!supplier && (
+        <Stack padding="md">
+          <SupplierField value={null} onChange={handleSupplier} />
+        </Stack>
+      )}
       {items.map((item) => (
         <ListRow
           key={item.id}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
 import ScrollBody from "../../../components/molecules/ScrollBody/ScrollBody";
-import { useCollection } from "../../../hooks/useRegister";
+import { useCollection, useIsOnline } from "../../../hooks/useRegister";
 import QueryContent from "../../shared/QueryContent";
 import Screen from "../../shared/Screen";
 import VariantPicker from "../parts/VariantPicker";
@@ -17,6 +17,7 @@ import { usePurchaseItems } from "./usePurchaseItems";
 export default function PurchaseListsScreen({ navigation }) {
   const { t } = useTranslation();
   const products = useCollection("products");
+  const isOnline = useIsOnline();
   const suppliers = useSuppliers();
   const { query, saveItems } = usePurchaseItems();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -57,6 +58,7 @@ export default function PurchaseListsScreen({ navigation }) {
             key={list.supplier?.id ?? "none"}
             {...list}
             onEditItem={setEditedItem}
+            onSave={saveItems}
           />
         ))}
       </ScrollBody>
@@ -65,8 +67,8 @@ export default function PurchaseListsScreen({ navigation }) {
     <Button
       variant="secondary"
       icon="add"
-      label={t("purchases.addProduct")}
-      isDisabled={!query.data}
+      label={t(isOnline ? "purchases.addProduct" : "common.needsInternet")}
+      isDisabled={!isOnline || !query.data}
       onPress={() => setIsPickerOpen(true)}
     />
   );

@@ -16,7 +16,7 @@ import { MAX_LINES } from "../../../domain/limits";
 import { useAction } from "../../../hooks/useAction";
 import { useNotices } from "../../../hooks/useApp";
 import { useFormatters } from "../../../hooks/useFormatters";
-import { useStoreSettings } from "../../../hooks/useRegister";
+import { useIsOnline, useStoreSettings } from "../../../hooks/useRegister";
 import ProductThumbnail from "../../shared/ProductThumbnail";
 import { usePurchaseItems } from "../PurchaseLists/usePurchaseItems";
 import { useStyles } from "../styles";
@@ -26,6 +26,7 @@ export default function RestockList({ alerts, salesWindowDays, listProps }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const { showToast } = useNotices();
   const { formatStock } = useFormatters();
   const { leadDays, coverDays } = useStoreSettings();
@@ -71,7 +72,8 @@ export default function RestockList({ alerts, salesWindowDays, listProps }) {
             <Button
               isCompact
               isFlexible
-              label={t("alerts.addAll")}
+              label={t(isOnline ? "alerts.addAll" : "common.needsInternet")}
+              isDisabled={!isOnline}
               isBusy={isAccepting}
               onPress={() => acceptAlerts(newAlerts)}
             />
@@ -119,7 +121,8 @@ export default function RestockList({ alerts, salesWindowDays, listProps }) {
           footer={
             !listedIds.has(openAlert.id) && (
               <Button
-                label={t("alerts.add")}
+                label={t(isOnline ? "alerts.add" : "common.needsInternet")}
+                isDisabled={!isOnline}
                 isBusy={isAccepting}
                 onPress={() => acceptAlerts([openAlert])}
               />
