@@ -1,5 +1,6 @@
 """Production entry: `gunicorn wsgi:app`, `celery -A wsgi.celery_app worker` and `flask`."""
 
+import gc
 import os
 
 from awning.app import create_app
@@ -8,6 +9,9 @@ from awning.config import load_production_config
 from awning.extensions import db
 from awning.mail import SmtpMailer
 from awning.payments.gateway import load_payment_gateway
+
+# At the default threshold, a large import spends a sixth of its time in garbage collection.
+gc.set_threshold(50_000)
 
 config = load_production_config(os.environ)
 app = create_app(

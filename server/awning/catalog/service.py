@@ -4,7 +4,7 @@ from uuid import UUID
 
 from babel.numbers import get_currency_precision
 from flask import current_app
-from sqlalchemy import and_, inspect, select
+from sqlalchemy import and_, bindparam, inspect, select
 from sqlalchemy.exc import OperationalError
 
 from awning.barcodes import get_barcode_key, is_valid_gtin
@@ -13,34 +13,30 @@ from awning.extensions import db
 from awning.money import round_amount
 from awning.stores.models import Store
 
+LOOKUP_QUERY = (
+    select(CatalogItem.__table__, CatalogPrice.ref_price, Store.currency, Store.currency_decimals)
+    .join_from(CatalogItem, Store, Store.id == bindparam("store_id"))
+    .outerjoin(
+        CatalogPrice,
+        and_(CatalogPrice.gtin == CatalogItem.gtin, CatalogPrice.currency == Store.currency),
+    )
+    .where(CatalogItem.gtin == bindparam("gtin"))
+)
+
 
 def find_catalog_item(store_id: UUID, barcode: str) -> dict[str, Any] | None:
     """Return the catalog entry with its reference price in the store's currency, if any."""
     key = get_barcode_key(barcode)
     if not is_valid_gtin(key):
         return None
-    row = db.session.execute(
-        select(CatalogItem, CatalogPrice.ref_price, Store.currency, Store.currency_decimals)
-        .join_from(CatalogItem, Store, Store.id == store_id)
-        .outerjoin(
-            CatalogPrice,
-            and_(CatalogPrice.gtin == CatalogItem.gtin, CatalogPrice.currency == Store.currency),
-        )
-        .where(CatalogItem.gtin == int(key))
-    ).one_or_none()
+    parameters = {"store_id": store_id, "gtin": int(key)}
+    row = db.session.connection().execute(LOOKUP_QUERY, parameters).one_or_none()
     if row is None:
         return None
-    item, ref_price, currency, currency_decimals = row
     # A store may count fewer decimals than CLDR gives its currency.
-    exponent = currency_decimals - get_currency_precision(currency)
-    return {
-        "barcode": barcode,
-        "name": item.name,
-        "brand": item.brand,
-        "spec": item.spec,
-        "source": item.source,
-        "ref_price": ref_price and round_amount(Decimal(ref_price).scaleb(exponent)),
-    }
+    exponent = row.currency_decimals - get_currency_precision(row.currency)
+    ref_price = row.ref_price and round_amount(Decimal(row.ref_price).scaleb(exponent))
+    return {**row._asdict(), "barcode": barcode, "ref_price": ref_price}
 
 
 def warn_if_catalog_is_empty() -> None:

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from datetime import timedelta
 from decimal import Decimal
+from itertools import count
 from types import SimpleNamespace
 from typing import Any
 from uuid import UUID, uuid4
@@ -13,16 +14,19 @@ from sqlalchemy.sql.schema import ColumnDefault
 from awning.barcodes import get_barcode_key
 from awning.catalog.copying import copy_rows
 from awning.database import Base
+from awning.extensions import db
 from awning.imports.product_rows import ProductRow
 from awning.inventory.models import MoveReason, StockLevel, StockMove
 from awning.inventory.schemas import STOCK_LEVELS
 from awning.products.models import BarcodeKey, Product, Variant
 from awning.products.schemas import PRODUCTS
 from awning.products.service import get_name_initials
+from awning.revisions import Collection, RevisionCounter, SyncRecord
 from awning.stores.context import OperationContext
 
 # Parents come before their children.
-MODELS = (Product, Variant, BarcodeKey, StockLevel, StockMove)
+MODELS = (Product, Variant, BarcodeKey, StockLevel, StockMove, SyncRecord)
+COLLECTIONS_BY_MODEL: dict[type[Base], Collection] = {Product: PRODUCTS, StockLevel: STOCK_LEVELS}
 
 
 class ProductBatch:
@@ -46,9 +50,10 @@ class ProductBatch:
         )
         product.variants = [self._add_variant(product, *item) for item in enumerate(rows)]
         product.unit_conversions = []
-        PRODUCTS.publish(product)
 
     def write_records(self) -> None:
+        """Call this inside a write transaction, and schedule a pull hint after its commit."""
+        self._add_sync_records()
         for model, defaults in self.defaults.items():
             rows = (
                 [_adapt_value(getattr(record, name)) for name in defaults]
@@ -60,6 +65,21 @@ class ProductBatch:
         record = SimpleNamespace(**self.defaults[model] | values)
         self.records[model].append(record)
         return record
+
+    def _add_sync_records(self) -> None:
+        """New records cannot conflict, so they skip the upsert of `Collection.publish`."""
+        counter = db.session.get_one(RevisionCounter, self.context.store_id)
+        revisions = count(counter.revision + 1)
+        for model, collection in COLLECTIONS_BY_MODEL.items():
+            for record in self.records[model]:
+                self._add_record(
+                    SyncRecord,
+                    collection=collection.name,
+                    record_id=record.id,
+                    revision=next(revisions),
+                    body=collection.schema.dump(record),
+                )
+        counter.revision += len(self.records[SyncRecord])
 
     def _add_variant(
         self, product: SimpleNamespace, position: int, row: ProductRow
@@ -81,10 +101,9 @@ class ProductBatch:
 
     def _add_opening_stock(self, variant_id: UUID, qty: Decimal, unit_cost: Decimal | None) -> None:
         time = self.context.occurred_at
-        level = self._add_record(
+        self._add_record(
             StockLevel, id=variant_id, qty=qty, first_stocked_at=time, last_counted_at=time
         )
-        STOCK_LEVELS.publish(level)
         self._add_record(
             StockMove,
             id=uuid4(),

@@ -10,6 +10,7 @@ from awning.imports.product_matching import match_rows
 from awning.imports.products import plan_products
 from awning.imports.sheets import Problem, Sheet, Upload
 from awning.imports.tables import TitlePatterns
+from awning.live_updates import schedule_pull_hint
 from awning.revisions import write_transaction
 from awning.stores.context import OWNER_ROLES, STOCK_ROLES, OperationContext
 from awning.stores.models import Role, Store
@@ -56,6 +57,7 @@ def run_import(context: OperationContext, kind: str, upload: Upload) -> dict[str
         plan = importer.build_plan(context, get_store(context.store_id), sheet)
         for run_step in plan.steps:
             run_step()
+    schedule_pull_hint(context.store_id)
     return _build_report(importer, sheet, plan)
 
 

@@ -49,6 +49,16 @@ def test_imported_barcode_is_reserved(owner, post_file):
     assert len(owner.pull("products")) == 1
 
 
+def test_register_that_is_up_to_date_pulls_the_new_records(owner, post_file):
+    cursor = owner.get("/sync").json["cursor"]
+
+    post_file(PRODUCT_LIST)
+
+    records = owner.get("/sync", since=cursor).json["records"]
+    counts = {collection: len(items) for collection, items in records.items()}
+    assert counts == {"products": 4, "stockLevels": 3, "categories": 2}
+
+
 def test_second_import_changes_nothing(owner, post_file):
     post_file(PRODUCT_LIST)
     cursor = owner.get("/sync").json["cursor"]
