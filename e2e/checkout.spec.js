@@ -1,4 +1,4 @@
-import { SAMPLE_BARCODES } from "../dev/demoAccounts";
+import { DEMO_PHONES, SAMPLE_BARCODES } from "../dev/demoAccounts";
 import {
   enterSignInCode,
   getButton,
@@ -97,6 +97,18 @@ for (const target of ["the search field", "the page"]) {
     await expect(getButton(page, "Pay $25.00")).toBeVisible();
   });
 }
+
+test("a covered list renders no more rows than a visible one", async ({ page }) => {
+  await signIn(page, DEMO_PHONES.owner);
+  await openTab(page, "Sales");
+
+  await getButton(page, /^\d\d-\d{6}/)
+    .first()
+    .click();
+  await expect(getButton(page, "Back")).toBeVisible();
+
+  expect(await page.getByText(/^\d\d-\d{6}$/).count()).toBeLessThan(40);
+});
 
 test("a second tab waits until the first one closes", async ({ page, store }) => {
   await signIn(page, store.phone);

@@ -1,6 +1,12 @@
 import "react-native-gesture-handler/jestSetup";
 
 import { configure } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { version } from "react-native/package.json";
+
+// Jest reports version 1000, for which the drawer uses the deprecated InteractionManager.
+const [major, minor] = version.split(".").map(Number);
+Object.assign(Platform.constants.reactNativeVersion, { major, minor });
 
 configure({ asyncUtilTimeout: 15_000 });
 

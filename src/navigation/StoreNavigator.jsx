@@ -6,6 +6,7 @@ import { hasPermission } from "../domain/permissions";
 import { useCurrentStaff } from "../hooks/useRegister";
 import { RouteNamesContext } from "../hooks/useRouteNames";
 import DrawerContent from "./DrawerContent";
+import { STACK_PROPS } from "./navigatorProps";
 import { DRAWER_ICONS, ROUTES, selectRoutes, TAB_ICONS } from "./routes";
 import { useStyles } from "./styles";
 import TabNavigator from "./TabNavigator";
@@ -17,13 +18,15 @@ const Drawer = createDrawerNavigator();
 
 /** A stack over the drawer and its tabs. Screens that the role may not use do not exist in it. */
 export default function StoreNavigator() {
-  const { role } = useCurrentStaff();
+  const { id: staffId, role } = useCurrentStaff();
   const { routes, routeNames, stackRoutes, linking } = useMemo(() => buildNavigation(role), [role]);
   return (
     <RouteNamesContext value={routeNames}>
       <ThemedContainer linking={linking}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="Main">{() => <MainDrawer routes={routes} />}</Stack.Screen>
+        <Stack.Navigator {...STACK_PROPS}>
+          <Stack.Screen name="Main">
+            {() => <MainDrawer key={staffId} routes={routes} />}
+          </Stack.Screen>
           {stackRoutes.map(({ name, component }) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}

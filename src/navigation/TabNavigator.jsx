@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import AppHeader from "../screens/shared/AppHeader";
 import { useLayout } from "../theme";
+import { TAB_PROPS } from "./navigatorProps";
 import TabBar from "./TabBar";
 
 const Tabs = createBottomTabNavigator();
@@ -26,6 +27,7 @@ export default function TabNavigator({ routes }) {
 
   return (
     <Tabs.Navigator
+      {...TAB_PROPS}
       layout={renderLayout}
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? "left" : "bottom" }}

@@ -54,6 +54,7 @@ export const DRAWER_ICONS = {
   Promotions: "pricetags",
   PosterStudio: "color-palette",
   Shift: "cash",
+  SwitchStaff: "swap-horizontal",
   Settings: "settings",
   Help: "help-buoy",
 };

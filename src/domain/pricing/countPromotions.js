@@ -1,3 +1,4 @@
+import { memoizeByRecord } from "../memoize";
 import { calculatePercentage, sumAmounts } from "../money";
 
 // A count promotion pools the units of `lines`, which are sorted by unit price from high to low.
@@ -29,8 +30,11 @@ export function countUnits(lines) {
 }
 
 function evaluateNthItem({ unitInterval, discountPct }, lines) {
-  return evaluateGroups(lines, unitInterval, 1, (line) =>
-    calculatePercentage(line.unitPrice, discountPct),
+  return evaluateGroups(
+    lines,
+    unitInterval,
+    1,
+    (line) => getPercentSavings(line, discountPct).perUnit,
   );
 }
 
@@ -73,7 +77,7 @@ function evaluateBundle({ bundleQty, bundlePrice }, lines) {
 function evaluateMinQty({ minQty, discountPct }, lines) {
   const isReached = countUnits(lines) >= minQty;
   const weights = lines.map((line) =>
-    isReached ? calculatePercentage(line.amount, discountPct) : 0,
+    isReached ? getPercentSavings(line, discountPct).perLine : 0,
   );
   return { saving: sumAmounts(weights), weights };
 }
@@ -86,4 +90,18 @@ function priceLeadingUnits(lines, unitCount) {
     remainingCount -= qty;
     return qty * line.unitPrice;
   });
+}
+
+const getSavingsByPercent = memoizeByRecord(() => new Map());
+
+// The search evaluates a line many times, and decimal arithmetic is its main cost.
+function getPercentSavings(line, percent) {
+  const savings = getSavingsByPercent(line);
+  if (!savings.has(percent)) {
+    const [perUnit, perLine] = [line.unitPrice, line.amount].map((amount) =>
+      calculatePercentage(amount, percent),
+    );
+    savings.set(percent, { perUnit, perLine });
+  }
+  return savings.get(percent);
 }
