@@ -66,3 +66,10 @@ export async function payInCash(page) {
 export function waitUntilSynced(page) {
   return expect(getButton(page, "Synced")).toBeVisible();
 }
+
+export async function enterPin(page, ...pins) {
+  for (const pin of pins) {
+    await expect(page.getByRole("img", { name: "0 of 4 digits entered" })).toBeVisible();
+    for (const digit of pin) await pressButton(page, digit);
+  }
+}

@@ -54,6 +54,13 @@ class CountField(fields.Integer):
         super().__init__(strict=True, validate=validate.Range(minimum, maximum), **options)
 
 
+class OffsetField(fields.Integer):
+    """The number of rows to skip, from a query string."""
+
+    def __init__(self) -> None:
+        super().__init__(load_default=0, validate=validate.Range(0, 10**7))
+
+
 class DecimalField(fields.Decimal):
     """A `Decimal` in Python and a number in JSON, with at most `max_places` decimal places."""
 

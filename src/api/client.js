@@ -23,12 +23,19 @@ export function buildAuthHeaders(token) {
 }
 
 function convertError(cause) {
-  const { status, data } = cause.response ?? {};
+  const status = cause.response?.status;
   if (isCancel(cause)) return new AppError("cancelled", cause.message, { cause });
   if (cause.code === "ECONNABORTED") return new AppError("timeout", cause.message, { cause });
   if (!status || UNREACHABLE_STATUSES.includes(status)) {
     return new AppError("network_error", cause.message, { cause });
   }
+  const data = readErrorBody(cause.response);
   const message = data?.message ?? cause.message;
   return new AppError(data?.code ?? "unknown", message, { status, details: data?.details });
+}
+
+/** A refused download delivers its JSON error as bytes. */
+function readErrorBody({ data, headers }) {
+  const isUndecoded = data instanceof ArrayBuffer && headers["content-type"] === "application/json";
+  return isUndecoded ? JSON.parse(new TextDecoder().decode(data)) : data;
 }

@@ -2,6 +2,7 @@ import { number, string } from "yup";
 
 import { MAX_AMOUNT, MAX_NAME_LENGTH, MAX_QTY } from "./limits";
 import { parseAmount, parseDecimal } from "./numberInput";
+import { normalizePhone } from "./phones";
 import { QTY_PLACES } from "./quantities";
 
 // Yup fields that turn typed text into values. A message is a translation key, or an object with
@@ -31,6 +32,13 @@ export function createQuantityField({ weighed, isZeroAllowed = false, isRequired
   const smallestQty = weighed ? 0.001 : 1;
   const maxPlaces = weighed ? QTY_PLACES : 0;
   return createDecimalField({ isRequired, maxPlaces, min: isZeroAllowed ? 0 : smallestQty });
+}
+
+/** Gives the E.164 form. `country` is the region of a national number. */
+export function createPhoneField(country) {
+  return string()
+    .transform((text) => normalizePhone(text, country) ?? "")
+    .required("validation.phone");
 }
 
 function createNumberField(parseText, maxPlaces, isRequired) {

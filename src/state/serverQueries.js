@@ -8,7 +8,14 @@ export function createQueryClient() {
 }
 
 /** Reloads server reads after a reconnect, and once this register's changes have been applied. */
-export function watchServerQueries({ data, status, queryClient }) {
+export function watchServerQueries({ app, data, status, socket, queryClient }) {
+  // The next staff member must not inherit the previous one's cached reads or socket rooms.
+  const unsubscribeSession = app.session.subscribe(({ session }, previous) => {
+    if (!session || session.staffId === previous.session?.staffId) return;
+    queryClient.clear();
+    socket.disconnect();
+    socket.connect();
+  });
   const unsubscribeData = data.subscribe((current, previous) => {
     if (current.outbox.length < previous.outbox.length) queryClient.invalidateQueries();
   });
@@ -16,6 +23,7 @@ export function watchServerQueries({ data, status, queryClient }) {
     if (selectIsOnline(current) && !selectIsOnline(previous)) queryClient.invalidateQueries();
   });
   return () => {
+    unsubscribeSession();
     unsubscribeData();
     unsubscribeStatus();
     queryClient.clear();

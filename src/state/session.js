@@ -1,13 +1,18 @@
 import { v4 as generateId } from "uuid";
 import { createStore } from "zustand/vanilla";
 
+import { createPinStorage } from "../storage/pins";
+
 const SESSION_KEY = "session";
 const REGISTER_ID_KEY = "registerId";
 
 const getTokenKey = (staffId) => `token.${staffId}`;
 
-/** `session` is `{storeId, staffId, role, registerId, registerNumber}`, or null when signed out. */
-export async function loadSessionStore({ api, tokenStorage }, deviceStorage) {
+/**
+ * `session` is `{storeId, staffId, role, registerId, registerNumber, staffIds}`, or null when
+ * signed out. `staffIds` are all who have signed in to the store on this device.
+ */
+export async function loadSessionStore({ api, tokenStorage, clock }, deviceStorage) {
   const saveValues = (values) =>
     deviceStorage.runExclusive(() => deviceStorage.writeValues(values));
   const savedSession = await deviceStorage.readValue(SESSION_KEY);
@@ -26,28 +31,59 @@ export async function loadSessionStore({ api, tokenStorage }, deviceStorage) {
     return registerId;
   }
 
-  return createStore((set, get) => ({
+  const pins = createPinStorage(tokenStorage, clock);
+  const getSession = () => store.getState().session;
+  const getToken = (staffId = getSession()?.staffId) => tokenStorage.getItem(getTokenKey(staffId));
+
+  async function activateSession(session) {
+    const token = await getToken(session.staffId);
+    await saveValues({ [SESSION_KEY]: session });
+    api.setToken(token);
+    store.setState({ session, isExpired: false });
+  }
+
+  /** Exchanges `credentials`, `{phone, code, registerName, storeId}`, for the server's grant. */
+  async function verifyCode(credentials) {
+    return api.auth.verifyCode({ ...credentials, registerId: await getRegisterId() });
+  }
+
+  /** Makes a grant's staff member the current one. Signing in resets that member's PIN. */
+  async function startSession({ token, storeChoices, ...session }) {
+    const previousSession = await deviceStorage.readValue(SESSION_KEY);
+    const colleagueIds =
+      previousSession?.storeId === session.storeId ? previousSession.staffIds : [];
+    await tokenStorage.setItem(getTokenKey(session.staffId), token);
+    await pins.removePin(session.staffId);
+    await activateSession({
+      ...session,
+      staffIds: [...new Set([...colleagueIds, session.staffId])],
+    });
+  }
+
+  async function switchStaff({ id: staffId, role }, pin) {
+    await pins.verifyPin(staffId, pin);
+    await activateSession({ ...getSession(), staffId, role });
+  }
+
+  /** Forgets the tokens and PINs of `staffIds`. The local copy, with its outbox, stays. */
+  async function endSession({ isExpired, staffIds = getSession() ? [getSession().staffId] : [] }) {
+    store.setState({ session: null, isExpired });
+    for (const staffId of staffIds) {
+      await tokenStorage.removeItem(getTokenKey(staffId));
+      await pins.removePin(staffId);
+    }
+  }
+
+  const store = createStore(() => ({
     session: savedToken ? savedSession : null,
     isExpired: false,
-
-    getToken: (staffId = get().session?.staffId) => tokenStorage.getItem(getTokenKey(staffId)),
-
-    /** `credentials` is `{phone, code, registerName}`. */
-    async signIn(credentials) {
-      const registerId = await getRegisterId();
-      const { token, ...session } = await api.auth.verifyCode({ ...credentials, registerId });
-      await tokenStorage.setItem(getTokenKey(session.staffId), token);
-      await saveValues({ [SESSION_KEY]: session });
-      api.setToken(token);
-      set({ session, isExpired: false });
-    },
-
-    /** Forgets the token. The store's local copy, with its outbox, stays for the next sign-in. */
-    async endSession({ isExpired }) {
-      const { session } = get();
-      if (!session) return;
-      set({ session: null, isExpired });
-      await tokenStorage.removeItem(getTokenKey(session.staffId));
-    },
+    pins,
+    getToken,
+    verifyCode,
+    startSession,
+    signIn: (credentials) => verifyCode(credentials).then(startSession),
+    switchStaff,
+    endSession,
   }));
+  return store;
 }

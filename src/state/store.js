@@ -30,22 +30,28 @@ export function checkCanSignOut(register) {
   }
 }
 
-/** Revokes the token if the server is reachable, and erases the store from this device. */
+/** Revokes the register's tokens if the server is reachable, and leaves the store. */
 export async function signOut(register) {
   checkCanSignOut(register);
-  const { storage } = register;
-  register.closeRegister();
   try {
     await register.services.api.auth.signOut();
   } catch (error) {
     if (!isConnectionError(error) && error.status !== 401) throw error;
-  } finally {
-    await storage.runExclusive(async () => {
-      // The register keeps its number, and an unsettled charge resumes at the next sign-in.
-      const keptKeys = [SALE_COUNTER_KEY, PENDING_TOP_UP_KEY];
-      const keys = await storage.listKeys();
-      await storage.removeKeys(keys.filter((key) => !keptKeys.includes(key)));
-    });
-    await register.app.session.getState().endSession({ isExpired: false });
   }
+  // A sale may have been made while the request was under way.
+  checkCanSignOut(register);
+  await leaveStore(register);
+}
+
+/** Erases the store, and the tokens and PINs of its staff, from this device. */
+export async function leaveStore({ app, engine, storage, getSession }) {
+  const { staffIds } = getSession();
+  engine.stopSync();
+  await storage.runExclusive(async () => {
+    // The register keeps its number, and an unsettled charge resumes at the next sign-in.
+    const keptKeys = [SALE_COUNTER_KEY, PENDING_TOP_UP_KEY];
+    const keys = await storage.listKeys();
+    await storage.removeKeys(keys.filter((key) => !keptKeys.includes(key)));
+  });
+  await app.session.getState().endSession({ isExpired: false, staffIds });
 }

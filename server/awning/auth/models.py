@@ -3,10 +3,11 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from awning.database import Base, get_current_time
+from awning.database import Base, StoreRecord, get_current_time
+from awning.stores.models import Role
 
 
 class User(Base):
@@ -14,6 +15,16 @@ class User(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     phone: Mapped[str] = mapped_column(unique=True)
+
+
+class Invitation(StoreRecord):
+    __tablename__ = "invitations"
+    __table_args__ = (UniqueConstraint("phone", "store_id"),)
+
+    phone: Mapped[str]
+    name: Mapped[str]
+    role: Mapped[Role]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
 class SignInCode(Base):

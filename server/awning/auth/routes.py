@@ -2,8 +2,8 @@ from flask import current_app
 from flask_smorest import Blueprint
 
 from awning.auth import codes, service, tokens
-from awning.auth.access import get_bearer_token, require_role
-from awning.auth.schemas import CodeRequestSchema, SessionSchema, VerificationSchema
+from awning.auth.access import get_bearer_token, get_current_actor, require_role
+from awning.auth.schemas import CodeRequestSchema, SessionSchema, StoreIdSchema, VerificationSchema
 from awning.extensions import limiter
 from awning.phones import normalize_phone
 from awning.stores.context import ALL_ROLES, Payload
@@ -34,9 +34,19 @@ def verify_code(body: Payload) -> service.Session:
     return service.sign_in(**body)
 
 
+@blueprint.post("/auth/choose-store")
+@require_role(*ALL_ROLES)
+@blueprint.arguments(StoreIdSchema)
+@blueprint.response(200, SessionSchema)
+def choose_store(body: Payload) -> service.Session:
+    """Within five minutes of sign-in, move to another of the session's `storeChoices`."""
+    return service.choose_store(get_current_actor(), get_bearer_token(), body["store_id"])
+
+
 @blueprint.post("/auth/sign-out")
 @require_role(*ALL_ROLES)
 @blueprint.response(204)
 def sign_out() -> None:
-    """Revoke the bearer token."""
-    tokens.revoke_token(get_bearer_token())
+    """Revoke the tokens of every staff member on the calling register."""
+    actor = get_current_actor()
+    tokens.sign_out_register(actor.store_id, actor.register_id)

@@ -4,13 +4,15 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from awning.auth.codes import consume_code
+from awning.auth.memberships import StoreChoice, enter_store, list_store_choices
 from awning.auth.models import User
-from awning.auth.tokens import issue_token
+from awning.auth.tokens import consume_fresh_token, issue_token
 from awning.extensions import db
 from awning.phones import get_phone_country, normalize_phone
+from awning.records import get_record
 from awning.revisions import write_transaction
 from awning.stores.context import Actor
-from awning.stores.models import StaffMember
+from awning.stores.models import Register, StaffMember
 from awning.stores.schemas import STAFF_MEMBERS, STORES
 from awning.stores.service import create_store, get_or_create_register, get_store
 
@@ -19,15 +21,33 @@ from awning.stores.service import create_store, get_or_create_register, get_stor
 class Session(Actor):
     token: str
     register_number: int
+    store_choices: list[StoreChoice]
 
 
-def sign_in(phone: str, code: str, register_name: str, register_id: UUID | None = None) -> Session:
-    """Exchange a code for a session. A phone that belongs to no store gets a new one."""
+def sign_in(
+    phone: str,
+    code: str,
+    register_name: str,
+    register_id: UUID | None = None,
+    store_id: UUID | None = None,
+) -> Session:
+    """Exchange a code for a session in `store_id`, the user's first store, or else a new one."""
     phone = normalize_phone(phone)
     consume_code(phone, code)
     user = get_or_create_user(phone)
-    staff_member = _find_staff_member(user) or create_store(user.id, get_phone_country(phone))
+    store_id = store_id or next((choice.store_id for choice in list_store_choices(user)), None)
+    if store_id:
+        staff_member = enter_store(user, store_id)
+    else:
+        staff_member = create_store(user.id, get_phone_country(phone))
     return open_session(staff_member, register_id or uuid4(), register_name)
+
+
+def choose_store(actor: Actor, token: str, store_id: UUID) -> Session:
+    """Replace the session of a sign-in that has just happened with one in `store_id`."""
+    consume_fresh_token(token)
+    register = get_record(Register, actor.store_id, actor.register_id)
+    return open_session(enter_store(get_user(actor), store_id), register.id, register.name)
 
 
 def open_session(staff_member: StaffMember, register_id: UUID, register_name: str) -> Session:
@@ -37,9 +57,14 @@ def open_session(staff_member: StaffMember, register_id: UUID, register_name: st
         token = issue_token(staff_member, register_id)
         STORES.publish(get_store(store_id))
         STAFF_MEMBERS.publish(staff_member)
+    choices = list_store_choices(db.session.get_one(User, staff_member.user_id))
     return Session(
-        store_id, staff_member.id, staff_member.role, register_id, token, register.number
+        store_id, staff_member.id, staff_member.role, register_id, token, register.number, choices
     )
+
+
+def get_user(actor: Actor) -> User:
+    return db.session.get_one(User, get_record(StaffMember, actor.store_id, actor.staff_id).user_id)
 
 
 def get_or_create_user(phone: str) -> User:
@@ -48,11 +73,3 @@ def get_or_create_user(phone: str) -> User:
         user = User(id=uuid4(), phone=phone)
         db.session.add(user)
     return user
-
-
-def _find_staff_member(user: User) -> StaffMember | None:
-    return db.session.scalar(
-        select(StaffMember)
-        .where(StaffMember.user_id == user.id, StaffMember.active)
-        .order_by(StaffMember.created_at.desc())
-    )

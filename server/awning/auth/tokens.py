@@ -5,16 +5,19 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import ColumnElement, exists, select, update
 
 from awning.auth.models import SessionToken
 from awning.database import get_current_time
 from awning.errors import ApiError
 from awning.extensions import db
+from awning.live_updates import schedule_pull_hint
+from awning.records import get_record
 from awning.stores.context import Actor
-from awning.stores.models import StaffMember
+from awning.stores.models import Register, StaffMember
 
 TOKEN_LIFETIME = timedelta(days=90)
+FRESH_TOKEN_AGE = timedelta(minutes=5)
 RENEWAL_INTERVAL = timedelta(days=1)
 
 
@@ -53,8 +56,27 @@ def authenticate_token(token: str) -> Actor:
     return Actor(session_token.store_id, session_token.staff_id, role, session_token.register_id)
 
 
-def revoke_token(token: str) -> None:
-    db.session.get_one(SessionToken, _hash_token(token)).revoked_at = get_current_time()
+def consume_fresh_token(token: str) -> None:
+    """Revoke `token`, or raise if it is old enough to have been left on a shared register."""
+    session_token = db.session.get_one(SessionToken, _hash_token(token))
+    if get_current_time() - session_token.created_at > FRESH_TOKEN_AGE:
+        raise ApiError(401, "unauthorized", f"token is older than {FRESH_TOKEN_AGE}")
+    session_token.revoked_at = get_current_time()
+
+
+def revoke_tokens(store_id: UUID, condition: ColumnElement[bool]) -> None:
+    """Revoke the matching tokens. The pull hint makes their registers notice at once."""
+    db.session.execute(
+        update(SessionToken)
+        .where(SessionToken.store_id == store_id, SessionToken.revoked_at.is_(None), condition)
+        .values(revoked_at=get_current_time())
+    )
+    schedule_pull_hint(store_id)
+
+
+def sign_out_register(store_id: UUID, register_id: UUID) -> None:
+    register = get_record(Register, store_id, register_id)
+    revoke_tokens(store_id, SessionToken.register_id == register.id)
     db.session.commit()
 
 

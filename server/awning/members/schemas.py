@@ -3,9 +3,9 @@ from marshmallow import fields
 from awning.revisions import Collection
 from awning.schemas import (
     CamelCaseSchema,
-    CountField,
     IdSchema,
     MoneyField,
+    OffsetField,
     PercentField,
     TextField,
     TimeField,
@@ -33,7 +33,7 @@ class MemberLevelSchema(IdSchema):
 
 
 class LedgerQuerySchema(CamelCaseSchema):
-    offset = CountField(load_default=0)
+    offset = OffsetField()
 
 
 class LedgerEntrySchema(IdSchema):

@@ -11,6 +11,7 @@ from awning.schemas import (
     CountField,
     IdSchema,
     MoneyField,
+    OffsetField,
     QuantityField,
     RateField,
     TextField,
@@ -110,7 +111,7 @@ class SaleQuerySchema(CamelCaseSchema):
     method = fields.Enum(PaymentMethod, by_value=True)
     cashier_id = fields.UUID()
     member_id = fields.UUID()
-    offset = CountField(load_default=0)
+    offset = OffsetField()
 
 
 class InitialPriceSchema(IdSchema):

@@ -107,6 +107,6 @@ def test_balance_ledger_lists_the_top_up_and_its_bonus(owner):
     member = owner.create_member()
     owner.top_up_member(member, 50_000, bonus=5000)
 
-    txns = owner.get(f"/members/{member['id']}/balance-txns").json
+    txns = owner.get(f"/members/{member['id']}/balance-txns", offset=0).json
 
     assert [(txn["kind"], txn["amount"]) for txn in txns] == [("bonus", 5000), ("topup", 50_000)]

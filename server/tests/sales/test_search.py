@@ -24,6 +24,10 @@ def test_sales_are_filtered_by_tender(owner, old_sale):
     assert [sale["id"] for sale in owner.get("/sales", method="card").json] == [old_sale["id"]]
 
 
+def test_offset_skips_the_newest_sales(owner, old_sale):
+    assert [sale["id"] for sale in owner.get("/sales", offset=1).json] == [old_sale["id"]]
+
+
 def test_wildcard_in_the_search_is_text(owner, old_sale):
     assert owner.get("/sales", search="%").json == []
 

@@ -11,6 +11,7 @@ import { useServices, useSessionState } from "../../../hooks/useApp";
 import AuthLayout from "../AuthLayout";
 import RequestErrorBanner from "../RequestErrorBanner";
 import { useStyles } from "../styles";
+import StoreChoices from "./StoreChoices";
 import { useCountdown } from "./useCountdown";
 
 const CODE_LENGTH = 6;
@@ -21,15 +22,21 @@ export default function VerifyCodeScreen({ navigation, route }) {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const { api } = useServices();
-  const signIn = useSessionState((state) => state.signIn);
+  const session = useSessionState((state) => state);
+  const [grant, setGrant] = useState(null);
   const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
   const [code, setCode] = useState("");
   const [error, setError] = useState(null);
   const isCodeInvalid = error?.code === "invalid_code";
 
-  const [verifyCode, isVerifying] = useAction((enteredCode) =>
-    signIn({ phone, code: enteredCode, registerName: modelName ?? osName ?? "" }).catch(setError),
-  );
+  async function signIn(enteredCode) {
+    const registerName = modelName ?? osName ?? "";
+    const newGrant = await session.verifyCode({ phone, code: enteredCode, registerName });
+    if (newGrant.storeChoices?.length > 1) setGrant(newGrant);
+    else await session.startSession(newGrant);
+  }
+
+  const [verifyCode, isVerifying] = useAction((enteredCode) => signIn(enteredCode).catch(setError));
   const [handleResend, isResending] = useAction(() => {
     setError(null);
     setCode("");
@@ -44,6 +51,8 @@ export default function VerifyCodeScreen({ navigation, route }) {
     setError(null);
     if (digits.length === CODE_LENGTH && digits !== code) verifyCode(digits);
   }
+
+  if (grant) return <StoreChoices grant={grant} onCancel={navigation.goBack} />;
 
   const footer = (
     <>

@@ -1,5 +1,7 @@
+import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 
+import AppText from "../../../components/atoms/AppText/AppText";
 import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
@@ -60,6 +62,9 @@ export default function SettingsScreen({ navigation }) {
           label={t("auth.signOut")}
           onPress={handleSignOut}
         />
+        <AppText variant="caption" color="secondary" align="center">
+          {t("settings.version", { version: Constants.expoConfig?.version })}
+        </AppText>
       </ScrollBody>
     </Screen>
   );
