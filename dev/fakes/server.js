@@ -4,6 +4,7 @@ import { AppError } from "../../src/domain/errors";
 import { createEmptyRecords } from "../../src/storage/collections";
 import { projectOperations } from "../../src/sync/projections";
 import { createFakeSignIn } from "./signIn";
+import { createFakeSupport } from "./support";
 
 export const NEW_STORE = {
   isSetUp: false,
@@ -38,6 +39,8 @@ export const NEW_STORE = {
 export function createFakeServer(clock) {
   const storeId = generateId();
   const signIn = createFakeSignIn(clock);
+  const support = createFakeSupport(clock, (token) => getSession(token).staffId);
+  const socketListeners = [];
   const sessionsByToken = new Map();
   const staffIdsByPhone = new Map();
   const registerIds = new Set();
@@ -55,6 +58,8 @@ export function createFakeServer(clock) {
     readCode: signIn.readCode,
     listRecords: (name) => [...snapshots.at(-1)[name].values()],
     putRecords,
+    support,
+    emitSocketEvent,
     revokeTokens: () => sessionsByToken.clear(),
     createApi,
   };
@@ -63,6 +68,10 @@ export function createFakeServer(clock) {
   function putRecords(name, records) {
     const entries = [...server.listRecords(name), ...records].map((record) => [record.id, record]);
     snapshots.push({ ...snapshots.at(-1), [name]: new Map(entries) });
+  }
+
+  function emitSocketEvent(eventName, body) {
+    for (const { name, listener } of socketListeners) if (name === eventName) listener(body);
   }
 
   function verifyCode({ phone, code, registerId }) {
@@ -133,7 +142,7 @@ export function createFakeServer(clock) {
       setToken() {},
       connectSocket: () => ({
         connected: false,
-        on() {},
+        on: (name, listener) => socketListeners.push({ name, listener }),
         off() {},
         emit() {},
         connect() {},
@@ -147,6 +156,11 @@ export function createFakeServer(clock) {
       sync: {
         pushOperations: createEndpoint(pushOperations),
         pullChanges: createEndpoint(pullChanges),
+      },
+      support: {
+        listMessages: createEndpoint(support.listMessages),
+        sendMessage: createEndpoint(support.sendMessage),
+        reportActivity: createEndpoint(support.reportActivity),
       },
       catalog: { lookUpBarcode: createEndpoint(findCatalogItem) },
       images: { getImageSource: (imageId) => ({ uri: `image:${imageId}` }) },

@@ -15,6 +15,7 @@ from awning.extensions import socketio
 from dev.app import create_app
 from dev.databases import create_database_if_missing, create_temporary_database, get_database_url
 from dev.demo.seed import seed_demo_data
+from dev.support import AGENT_EMAIL, AGENT_PASSWORD, seed_support
 
 
 def start_background_jobs(celery_app: Celery) -> None:
@@ -35,12 +36,17 @@ def run_server(host: str, port: int, temporary_database: bool) -> None:
     with database as database_url:
         create_database_if_missing(database_url)
         app = create_app(database_url)
+        # Development has no TLS, and Safari drops a Secure cookie even on localhost.
+        app.config["SESSION_COOKIE_SECURE"] = False
         with app.app_context():
             upgrade()
             seed_demo_data()
+            seed_support()
         start_background_jobs(app.extensions["celery"])
         logging.getLogger("werkzeug").setLevel(logging.WARNING)
         click.echo(f"Awning API: http://localhost:{port}")
+        console_url = f"http://localhost:{port}/console/"
+        click.echo(f"Support console: {console_url} ({AGENT_EMAIL}, password {AGENT_PASSWORD})")
         socketio.run(app, host=host, port=port, allow_unsafe_werkzeug=True)
 
 

@@ -11,6 +11,8 @@ import { watchSaleJobs } from "./receipts";
 import { createScanStore } from "./scanning";
 import { selectStore } from "./selectors";
 import { createQueryClient, watchServerQueries } from "./serverQueries";
+import { loadSupportStores } from "./support/chats";
+import { startChatSync } from "./support/chatSync";
 
 /**
  * Opens the signed-in store on this device: its local copy, its cart and its sync.
@@ -49,6 +51,7 @@ export async function openRegister(app) {
     status,
     cart: await loadCartStore(storage, notices.getState().showError),
     ...(await loadPrintStores(storage, notices.getState().showError)),
+    support: await loadSupportStores(storage, notices.getState().showError),
     queryClient: createQueryClient(),
     scans: createScanStore(),
     socket: services.api.connectSocket(getToken),
@@ -62,8 +65,10 @@ export async function openRegister(app) {
 
   register.socket.on("connect", engine.requestSync);
   register.socket.on("records_changed", engine.requestSync);
+  register.chatSync = startChatSync(register);
   const cleanups = [
     engine.stopSync,
+    register.chatSync.stopSync,
     () => register.socket.disconnect(),
     watchFrozenCarts(register),
     watchServerQueries(register),

@@ -1,0 +1,1 @@
+export const GROWING_INPUT_PROPS = { multiline: true };
