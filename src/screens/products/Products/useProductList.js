@@ -3,8 +3,11 @@ import { useTranslation } from "react-i18next";
 
 import { sortProducts } from "../../../domain/productOrders";
 import { searchProducts } from "../../../domain/productSearch";
+import { useDebouncedValue } from "../../../hooks/useDebouncedValue";
 import { useCollection } from "../../../hooks/useRegister";
 import { useCategories } from "../useCategories";
+
+const SEARCH_DELAY_MS = 60;
 
 /** Holds the search text, filter and order of the list. `alerts` is from `useStockAlerts`. */
 export function useProductList(alerts) {
@@ -13,6 +16,7 @@ export function useProductList(alerts) {
   const stockLevels = useCollection("stockLevels");
   const categories = useCategories();
   const [query, setQuery] = useState("");
+  const settledQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
   const [chosenFilter, setFilter] = useState("all");
   const [order, setOrder] = useState("name");
   const activeCount = useMemo(() => searchProducts(products, "").length, [products]);
@@ -30,9 +34,9 @@ export function useProductList(alerts) {
   const filter = filterOptions.some(({ value }) => value === chosenFilter) ? chosenFilter : "all";
 
   const matches = useMemo(() => {
-    const results = searchProducts(products, query, { isArchived: filter === "archived" });
+    const results = searchProducts(products, settledQuery, { isArchived: filter === "archived" });
     return sortProducts(results.filter(createPredicate(filter, alerts)), order, stockLevels);
-  }, [products, query, filter, alerts, order, stockLevels]);
+  }, [products, settledQuery, filter, alerts, order, stockLevels]);
 
   return {
     isEmpty: products.size === 0,
