@@ -89,6 +89,7 @@ test("a photo sent offline survives a restart and reaches the agent", async ({
   await page.reload();
   await expect(getText(page, "Waiting to send")).toBeVisible();
   await page.unrouteAll();
+  await page.reload();
 
   await signInAgent(agentPage);
   await openThread(agentPage, question);

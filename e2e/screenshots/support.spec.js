@@ -66,6 +66,11 @@ test("a first question and the guides", async ({ page, store }) => {
   await getField(page, "Write a message").fill("Hello?");
   await getText(page, "Not sent").waitFor();
   await captureScreen(page, "support/failed");
+  await page.unrouteAll();
+  await pressButton(page, "Send");
+  await getText(page, /^Sent /).waitFor();
+  await pressButton(page, "View photo");
+  await captureScreen(page, "support/photo");
 });
 
 test("a conversation in the app and the console", async ({ page, secondPage: agentPage }) => {

@@ -20,13 +20,15 @@ function useReplyToast(unreadCount) {
   const navigation = useNavigation();
   const { showToast } = useNotices();
   const isChatOpen = useChatStatus((status) => status.isChatOpen);
-  const previousCountRef = useRef(unreadCount);
+  const hasLoaded = useChat((chat) => chat.hasLoaded);
+  const previousCountRef = useRef(null);
 
   useEffect(() => {
-    if (unreadCount > previousCountRef.current && !isChatOpen) {
+    if (unreadCount > (previousCountRef.current ?? unreadCount) && !isChatOpen) {
       const action = { label: t("common.view"), onPress: () => navigation.navigate("Help") };
       showToast(t("support.newReply"), { action });
     }
-    previousCountRef.current = unreadCount;
-  }, [unreadCount, isChatOpen, navigation, showToast, t]);
+    // Replies in the first download are not new.
+    previousCountRef.current = hasLoaded ? unreadCount : null;
+  }, [unreadCount, hasLoaded, isChatOpen, navigation, showToast, t]);
 }

@@ -4,6 +4,11 @@ import { buildMember, buildProduct } from "../../../test/builders";
 import { fillField, pressButton, renderApp } from "../../../test/renderApp";
 import { AppError } from "../../domain/errors";
 
+// FlatList renders in timed batches, which would update state outside `act`.
+jest.mock("react-native/Libraries/Lists/FlatList", () =>
+  jest.requireActual("../../../test/PlainList"),
+);
+
 const getStaffId = (server) => server.listRecords("staffMembers")[0].id;
 
 async function sendText(text) {

@@ -1,4 +1,3 @@
-import { signInDevice } from "../../../test/device";
 import { openTestRegister, startRegister, waitForWrites } from "../../../test/openTestRegister";
 import { AppError } from "../../domain/errors";
 import { countUnread } from "../../domain/supportChat";
@@ -195,15 +194,17 @@ test("reports a changed checklist", async () => {
   expect(getServerThread().checklist.scale).toBe("skipped");
 });
 
-test("sends a colleague's waiting message to their own thread", async () => {
+test("sends a waiting message to its author's thread after a staff switch", async () => {
   device.setOnline(false);
   sendTexts("From the owner");
   await syncChat();
-  device.register.closeRegister();
-  device.setOnline(true);
-  await signInDevice(device, "cashier", "+12025550102");
+  const phone = "+12025550102";
+  device.server.isReachable = true;
+  await device.services.api.auth.requestCode({ phone });
 
-  await restartApp();
+  await device.register.app.session
+    .getState()
+    .signIn({ phone, code: device.server.readCode(phone) });
   await syncChat();
 
   expect(listTexts(getServerThread())).toEqual(["From the owner"]);

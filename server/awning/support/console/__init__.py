@@ -2,7 +2,8 @@
 
 from datetime import timedelta
 
-from flask import Blueprint, Flask, redirect, render_template, request, url_for
+import fontpkg  # type: ignore[import-untyped]
+from flask import Blueprint, Flask, redirect, render_template, request, send_file, url_for
 from flask_login import LoginManager, current_user  # type: ignore[import-untyped]
 from flask_wtf import CSRFProtect  # type: ignore[import-untyped]
 from werkzeug import Response
@@ -13,7 +14,13 @@ from awning.support.console import inbox_routes, saved_reply_routes, session_rou
 from awning.support.console.formatting import TEMPLATE_FILTERS, TEMPLATE_GLOBALS
 
 URL_PREFIX = "/console"
-PUBLIC_ENDPOINTS = {"console.static", "console.sessions.show_sign_in", "console.sessions.sign_in"}
+PUBLIC_ENDPOINTS = {
+    "console.static",
+    "console.download_font",
+    "console.sessions.show_sign_in",
+    "console.sessions.sign_in",
+}
+FONT_MAX_AGE_SECONDS = 7 * 24 * 3600
 CONFIG = {
     "SESSION_COOKIE_NAME": "awning_console",
     "SESSION_COOKIE_PATH": URL_PREFIX,
@@ -44,6 +51,11 @@ blueprint = Blueprint(
 )
 for routes in (session_routes, inbox_routes, thread_routes, saved_reply_routes):
     blueprint.register_blueprint(routes.blueprint)
+
+
+@blueprint.get("/inter.ttf")
+def download_font() -> Response:
+    return send_file(fontpkg.path("Inter"), mimetype="font/ttf", max_age=FONT_MAX_AGE_SECONDS)
 
 
 @blueprint.before_request

@@ -32,7 +32,7 @@ export default function Checklist() {
 
   return (
     <View style={styles.checklistArea}>
-      <Card gap="none" style={styles.checklist}>
+      <Card gap="none" padding={null} style={styles.checklist}>
         <Touchable
           aria-expanded={isExpanded}
           style={styles.target}

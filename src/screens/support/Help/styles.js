@@ -7,14 +7,14 @@ export const useStyles = createStyles(({ spacing, sizes }) => ({
     alignSelf: "center",
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
-    zIndex: 1,
+    paddingBottom: spacing.sm,
   },
-  checklist: { paddingVertical: spacing.xxs },
+  checklist: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xxs },
   target: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: "center",
   },
-  steps: { paddingVertical: spacing.xs },
-  step: { minHeight: sizes.touchTarget - spacing.sm },
+  steps: { paddingTop: spacing.xs },
+  step: { minHeight: sizes.touchTarget },
 }));

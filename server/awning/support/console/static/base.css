@@ -1,3 +1,10 @@
+@font-face {
+  font-family: Inter;
+  font-weight: 100 900;
+  font-display: swap;
+  src: url("../inter.ttf");
+}
+
 /* The tokens repeat src/theme/, because the server is deployed without the app's source. */
 :root {
   color-scheme: light dark;

@@ -20,6 +20,8 @@ function selectThread({ messages, outbox, agentReadSequence, agentReadAt }) {
   return { messages, outbox, agentReadSequence, agentReadAt };
 }
 
+const getRowKey = (row) => row.id;
+
 function renderItem({ item }) {
   return item.day ? <DaySeparator day={item.day} /> : <MessageRow {...item} />;
 }
@@ -44,6 +46,7 @@ export default function Thread() {
       inverted
       data={rows}
       renderItem={renderItem}
+      keyExtractor={getRowKey}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListHeaderComponent={

@@ -11,7 +11,7 @@
     data-updates-url="{{ url_for('console.inbox.show_thread_list', selected_id=selected_id | default(none), **filters) }}">
     <form role="search" action="{{ url_for('console.inbox.show_inbox') }}">
       <input id="search" type="search" name="search" value="{{ filters.search or '' }}" maxlength="200"
-        aria-label="Search" aria-keyshortcuts="/" placeholder="Search stores, people and messages">
+        aria-label="Search" aria-keyshortcuts="/" placeholder="Search names and messages">
     </form>
     {% include "console/_thread_list.html" %}
   </section>
