@@ -74,7 +74,7 @@ test("acceptance 10: stock with no sale for 31 days is slow-moving", async ({ pa
   await store.applyOperation("stock.count", { lines }, subDays(new Date(), 31));
   await signIn(page, store.phone);
 
-  await openDrawerEntry(page, "Stock alerts");
+  await openDrawerEntry(page, "Stock alerts 1");
   await page.getByRole("radio", { name: "Slow-moving 1" }).click();
 
   await expect(getButton(page, /^Jasmine tea.*\$20\.00.*Idle 31 days/)).toBeVisible();

@@ -82,8 +82,8 @@ class IntakeSummarySchema(IdSchema):
 class StoredLinesField(fields.Nested):
     """Documents its schema and passes through lines that the schema has already dumped."""
 
-    def _serialize(self, nested_obj: Any, *_args: Any, **_options: Any) -> Any:
-        return nested_obj
+    def _serialize(self, *args: Any, **_options: Any) -> Any:
+        return args[0]
 
 
 class IntakeSchema(IntakeSummarySchema):

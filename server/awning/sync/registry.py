@@ -14,6 +14,7 @@ from awning.refunds import operations as refund_operations
 from awning.refunds.schemas import REFUNDS
 from awning.sales import operations as sale_operations
 from awning.sales.schemas import SALES
+from awning.shifts import operations as shift_operations
 from awning.shifts.schemas import SHIFTS
 from awning.stores import operations as store_operations
 from awning.stores.schemas import FLAGS, STAFF_MEMBERS, STORES
@@ -27,6 +28,7 @@ OPERATION_TYPES = {
         *inventory_operations.OPERATION_TYPES,
         *member_operations.OPERATION_TYPES,
         *promotion_operations.OPERATION_TYPES,
+        *shift_operations.OPERATION_TYPES,
         *top_up_operations.OPERATION_TYPES,
         *sale_operations.OPERATION_TYPES,
         *refund_operations.OPERATION_TYPES,

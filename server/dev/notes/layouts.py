@@ -45,10 +45,6 @@ TUNING_LAYOUTS = {
         is_chinese=True,
         line_above="{index}.{name}",
     ),
-}
-
-# These only measure the reader. A layout that leads to a change in it moves to the table above.
-HELD_OUT_LAYOUTS = {
     "cash-and-carry": Layout(
         "Code|{code}|6|l;Description|{name}|15|l;Pack|{pack}|4|r;Qty|{qty}|4|r;"
         "Price|{cost}|5|r;Value|{amount}|6|r;RRP|{retail}|5|r"
@@ -76,5 +72,41 @@ HELD_OUT_LAYOUTS = {
     ),
     "zh-formula": Layout(
         "|{cost}*{qty}|10|l;|￥{amount}|8|r", is_chinese=True, line_above="{name}"
+    ),
+}
+
+# These only measure the reader. A layout that leads to a change in it moves to the table above.
+HELD_OUT_LAYOUTS = {
+    "clothing": Layout(
+        "Style|{code}|6|l;Item name|{name}|12|l;Size|{pack}|3|m;Pcs|{qty}|3|m;"
+        "Wholesale|${cost}|7|r;Sub-total|${amount}|7|r",
+        is_ruled=True,
+        cell_position=0.5,
+    ),
+    "produce": Layout("Wt|{qty}kg|5|l;Produce|{name}|16|l;Per kg|{cost}|5|l;To pay|{amount}|6|l"),
+    "no-header": Layout(
+        "|{index})|3|l;|{name}|11|l;|{qty}|3|r;|{unit}|4|l;|{cost}|5|r;|{amount}|7|r"
+    ),
+    "code-last": Layout(
+        "Goods|{name}|13|l;UOM|{unit}|4|m;Cost price|{cost}|7|m;Supplied|{qty}|6|m;"
+        "EAN|{barcode}|10|l",
+        has_dark_header=True,
+    ),
+    "three-line-slip": Layout(
+        "QTY|{qty}|4|r;PRICE|{cost}|7|r;TOTAL|{amount} A|9|r",
+        line_above="{name}",
+        line_below="{barcode}",
+        has_decimal_comma=True,
+    ),
+    "zh-dispatch": Layout(
+        "行|{index}|2|m;货物名称|{name}|8|l;订货数|{ordered}|4|m;实发数|{qty}|4|m;"
+        "单位|{unit}|3|m;批发价|{cost}|5|r;价税合计|{amount}|6|r",
+        is_chinese=True,
+        is_ruled=True,
+    ),
+    "zh-barcode-slip": Layout(
+        "商品/条码|{barcode}|9|l;数量|{qty}|3|r;售价|{cost}|4|r;金额|{amount}|6|r",
+        is_chinese=True,
+        line_above="{name}",
     ),
 }

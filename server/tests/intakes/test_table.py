@@ -162,3 +162,7 @@ def test_numbers_that_sag_by_a_row_follow_their_header():
 
 def test_nutrition_label_has_no_lines():
     assert read_lines("Item       Quantity", "Protein          3g", "Sugar            8g") == []
+
+
+def test_price_times_quantity_is_read_without_spaces():
+    assert read_lines("雪饼", "2.29*5      ¥11.45") == [("雪饼", 5, 229)]

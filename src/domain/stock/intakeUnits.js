@@ -1,5 +1,6 @@
 import { Big } from "big.js";
 
+import { COST_EXTRA_PLACES } from "../productSchema";
 import { QTY_PLACES } from "../quantities";
 import { listActiveUnits, STANDARD_UNITS } from "../units";
 
@@ -9,7 +10,6 @@ const KILOGRAMS_BY_UNIT = new Map([
   ["lb", 0.45359237],
   ["斤", 0.5],
 ]);
-export const COST_EXTRA_PLACES = 2;
 
 /** Returns every `{unit, factor}` that `product` can be received in, the main unit first. */
 export function listIntakeUnits(product) {

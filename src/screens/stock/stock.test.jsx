@@ -140,6 +140,16 @@ test("splits a quantity over sizes", async () => {
   await expectStock(app, [2, 3]);
 });
 
+test("refuses part of a product that is stocked in whole units", async () => {
+  await renderScanned("intake-entry");
+  await pressButton(/^Tea/);
+
+  await fillField("Quantity", "2.5");
+  await pressButton("Save");
+
+  expect(await screen.findByText("This product is stocked in whole units.")).toBeOnTheScreen();
+});
+
 test("keeps an unfinished intake across a restart", async () => {
   const app = await renderScanned("intake-entry");
   screen.unmount();

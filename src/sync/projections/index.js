@@ -6,6 +6,7 @@ import { productProjections } from "./products";
 import { promotionProjections } from "./promotions";
 import { refundProjections } from "./refunds";
 import { saleProjections } from "./sales";
+import { shiftProjections } from "./shifts";
 import { storeProjections } from "./stores";
 
 // A projection is `(draft, operation) => void`. It predicts what the server will do with an
@@ -17,6 +18,7 @@ const PROJECTIONS = {
   ...intakeProjections,
   ...memberProjections,
   ...promotionProjections,
+  ...shiftProjections,
   ...saleProjections,
   ...refundProjections,
 };

@@ -39,7 +39,7 @@ class Header:
 
 
 def find_header(rows: list[Row]) -> Header:
-    """Return the header with the most roles. In a tie, the one whose first row has the most wins."""
+    """Return the header with the most roles. A tie goes to the most roles in the first row."""
     indexes = [index for index, row in enumerate(rows) if _is_header_row(row)]
     indexes.sort(key=lambda index: -_score_header(Header(_read_cells(rows[index]), index)))
     headers = [_read_header(rows, index) for index in indexes]

@@ -11,9 +11,9 @@ import numpy as np
 from PIL import Image
 from rapidocr import RapidOCR
 
+from awning.intakes.recognition.alignment import Array
 from awning.intakes.recognition.geometry import (
     INK_THRESHOLD,
-    Array,
     remove_background,
     straighten_page,
 )

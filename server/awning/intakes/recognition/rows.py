@@ -18,7 +18,8 @@ NUMBER_PATTERN = re.compile(
 NUMBER_SUFFIX_PATTERN = re.compile(r"[元€$%*#xX×@=]?(/\w+)?|SR|ZRL?|[ABSTZ]")
 # The positions at which one recognised word holds two cells.
 CELL_BOUNDARY_PATTERN = re.compile(
-    r"(?<=[\d\u4e00-\u9fff])(?=[x×*][$£€¥]?\d+[.,]\d\d(?:$|[=/元]))"
+    r"(?<=[\d\u4e00-\u9fff])(?=[xX×*][$£€¥]?\d+(?:[.,]\d+$|[.,\d]*[=/元]))"
+    r"|(?:(?<=[.,]\d)|(?<=[.,]\d\d))(?=[xX×*]\d)"
     r"|(?=[@=])|(?<=\D:)|\||(?<=[a-z])(?=[$£€¥])"
     r"|(?<=\d)(?=[A-Z][A-Za-z]{2})"
     r"|(?<=\d\.\d\d)(?=[1-9]\d*\.\d\d$)"

@@ -6,8 +6,9 @@ import {
   createQuantityField,
 } from "../../../domain/formFields";
 import { listActiveVariants } from "../../../domain/products";
+import { COST_EXTRA_PLACES } from "../../../domain/productSchema";
 import { findLineProblem } from "../../../domain/stock/intakeLines";
-import { COST_EXTRA_PLACES, listIntakeUnits } from "../../../domain/stock/intakeUnits";
+import { listIntakeUnits } from "../../../domain/stock/intakeUnits";
 import { useAppForm } from "../../../hooks/useAppForm";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useStoreSettings } from "../../../hooks/useRegister";
