@@ -27,7 +27,7 @@ const zones = [
 
 module.exports = defineConfig([
   expoConfig,
-  { ignores: ["**/dist/", "**/.expo/", "server/", "test-results/", "src/api/schema.d.ts"] },
+  { ignores: ["**/dist/", "**/.expo/", "server/.venv/", "test-results/", "src/api/schema.d.ts"] },
   {
     rules: {
       "import/named": "error",

@@ -87,15 +87,6 @@ def write_transaction(store_id: UUID) -> Iterator[None]:
         schedule_pull_hint(store_id)
 
 
-def predates_restore(store_id: UUID, occurred_at: datetime) -> bool:
-    """Tell whether an operation may have been accepted once already and lost in a restore.
-
-    Registers push such operations again in any order, so a spend may precede its top-up.
-    """
-    restored_at = db.session.get_one(RevisionCounter, store_id).restored_at
-    return restored_at is not None and occurred_at < restored_at
-
-
 def _write_sync_records(
     counter: RevisionCounter, changes: dict[tuple[Collection, UUID], Any]
 ) -> None:

@@ -2,6 +2,7 @@ import { v4 as generateId } from "uuid";
 
 import { createCart } from "../domain/cart";
 import { AppError } from "../domain/errors";
+import { memoizeByRecord } from "../domain/memoize";
 import { needsServer } from "../domain/tenders";
 import { createTaskQueue } from "../storage/taskQueue";
 import { CART_KEY, checkNotFrozen, getCart } from "./cart";
@@ -12,7 +13,7 @@ import { selectIsOnline } from "./selectors";
 
 export const SALE_COUNTER_KEY = "saleCounter";
 
-const runCompletion = createTaskQueue();
+const getCompletionQueue = memoizeByRecord(createTaskQueue);
 
 /**
  * Turns the current cart into a sale at `totals`, the prices on screen. `finalTender` is
@@ -22,6 +23,7 @@ const runCompletion = createTaskQueue();
  * A sale that needs the server's consent freezes the cart until `watchFrozenCarts` has the answer.
  */
 export function completeSale(register, totals, finalTender = null) {
+  const runCompletion = getCompletionQueue(register);
   return runCompletion(async () => {
     // A second call for the same cart finds it replaced by the first.
     if (getCart(register) === totals.cart) await saveSale(register, totals, finalTender);

@@ -137,7 +137,7 @@ async function lookUpCatalog(register, barcode) {
   }
 }
 
-function formatItemName({ brand, name, spec }) {
+export function formatItemName({ brand, name, spec }) {
   const omitIfInName = (part) => (name.toLowerCase().includes(part.toLowerCase()) ? "" : part);
   const fullName = `${omitIfInName(brand)} ${name} ${omitIfInName(spec)}`.trim();
   return [...fullName].slice(0, MAX_NAME_LENGTH).join("");

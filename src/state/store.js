@@ -18,7 +18,8 @@ export function setUpStore(register, settings, categories) {
 
 /** Throws unless everything on this device has reached the server. */
 export function checkCanSignOut(register) {
-  const count = register.data.getState().outbox.length;
+  const queues = [register.data.getState(), ...Object.values(register.support.chats.getState())];
+  const count = queues.flatMap(({ outbox }) => outbox).length;
   if (count > 0) {
     throw new AppError("unsynced_changes", `outbox has ${count} operations`, {
       details: { count },
@@ -44,9 +45,10 @@ export async function signOut(register) {
 }
 
 /** Erases the store, and the tokens and PINs of its staff, from this device. */
-export async function leaveStore({ app, engine, storage, getSession }) {
+export async function leaveStore({ app, engine, chatSync, storage, getSession }) {
   const { staffIds } = getSession();
   engine.stopSync();
+  chatSync.stopSync();
   await storage.runExclusive(async () => {
     // The register keeps its number, and an unsettled charge resumes at the next sign-in.
     const keptKeys = [SALE_COUNTER_KEY, PENDING_TOP_UP_KEY];

@@ -121,11 +121,11 @@ def _create_member(context: OperationContext, row: MemberRow) -> None:
     ref_id = context.operation_id
     if row.balance:
         record_balance(
-            context, member, BalanceKind.TOPUP, ref_id, amount=row.balance, bonus_amount=0
+            context, member, BalanceKind.OPENING, ref_id, amount=row.balance, bonus_amount=0
         )
     if row.points or row.lifetime_spend:
         amounts = {"points": row.points, "spend_amount": row.lifetime_spend}
-        record_points(context, member, PointsKind.SALE, ref_id, **amounts)
+        record_points(context, member, PointsKind.OPENING, ref_id, **amounts)
 
 
 def _update_member(context: OperationContext, member: Member, changes: Payload) -> None:

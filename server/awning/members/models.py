@@ -9,6 +9,7 @@ from awning.database import EditableRecord, LastWriteWins, Money, Rate, StoreRec
 
 
 class BalanceKind(StrEnum):
+    OPENING = auto()
     TOPUP = auto()
     BONUS = auto()
     SPEND = auto()
@@ -19,6 +20,7 @@ class BalanceKind(StrEnum):
 
 
 class PointsKind(StrEnum):
+    OPENING = auto()
     SALE = auto()
     REFUND = auto()
     VOID = auto()

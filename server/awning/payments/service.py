@@ -12,8 +12,9 @@ from awning.extensions import db
 from awning.payments.gateway import ChargeResult, ChargeStatus, GatewayError, PaymentGateway
 from awning.payments.models import Charge, ChargeRefund
 from awning.records import find_record, get_record
-from awning.revisions import predates_restore, write_transaction
+from awning.revisions import write_transaction
 from awning.stores.context import OperationContext
+from awning.stores.restores import is_replay
 from awning.stores.service import get_store
 
 PENDING_TIMEOUT = timedelta(seconds=60)
@@ -78,7 +79,7 @@ def claim_charge(
 ) -> Charge:
     """Attach a paid charge of exactly `amount` to the sale or top-up `claimant_id`."""
     charge = find_record(Charge, context.store_id, charge_id) if charge_id else None
-    if charge_id and predates_restore(context.store_id, context.occurred_at):
+    if charge_id and is_replay(context):
         # The server accepted this claim before the restore lost the charge or its outcome.
         charge = charge or Charge(store_id=context.store_id, id=charge_id, amount=amount)
         charge.status = ChargeStatus.PAID

@@ -10,11 +10,10 @@ from awning.members.ledger import calculate_earned_points, record_points
 from awning.members.models import Member, PointsKind
 from awning.members.service import find_active_member
 from awning.products.costs import first_cost_entered
-from awning.products.models import Product
+from awning.products.models import Product, Variant
 from awning.products.schemas import PRODUCTS
 from awning.products.service import find_variants
 from awning.records import get_record
-from awning.revisions import predates_restore
 from awning.sales.checks import check_sale_amounts, flag_policy_breaches
 from awning.sales.models import Payment, Sale, SaleLine
 from awning.sales.schemas import SALES
@@ -23,6 +22,7 @@ from awning.shifts.ledger import get_or_open_shift
 from awning.stores.context import OperationContext, Payload
 from awning.stores.flags import create_flag
 from awning.stores.models import Store
+from awning.stores.restores import is_recovering, is_replay
 from awning.stores.schemas import STORES
 from awning.stores.service import get_store
 
@@ -46,6 +46,8 @@ def record_sale(context: OperationContext, payload: Payload, carryover: Carryove
     """Store a sale at the register's prices, and add its cost, fee and ledger rows."""
     sale = _build_sale(context, payload)
     check_sale_amounts(sale)
+    if is_recovering(context.store_id):
+        _require_references(sale)
     db.session.flush()
     # One flush at commit writes each table with one statement, for any number of lines.
     with db.session.no_autoflush:
@@ -103,6 +105,15 @@ def _build_sale(context: OperationContext, payload: Payload) -> Sale:
     )
 
 
+def _require_references(sale: Sale) -> None:
+    """Raise 404, which defers the sale until another register replays its member or product."""
+    if sale.member_id:
+        get_record(Member, sale.store_id, sale.member_id)
+    for line in sale.lines:
+        if line.variant_id:
+            get_record(Variant, sale.store_id, line.variant_id)
+
+
 def _deduct_stock(context: OperationContext, sale: Sale) -> None:
     variant_ids = [line.variant_id for line in sale.lines if line.variant_id]
     variants = find_variants(context.store_id, variant_ids)
@@ -128,7 +139,7 @@ def _settle_points(
 ) -> None:
     available_points = member.points if member else 0
     is_covered = sale.points_redeemed <= max(available_points, 0)
-    if not is_covered and not predates_restore(store.id, sale.created_at):
+    if not is_covered and not is_replay(context):
         message = f"points_redeemed={sale.points_redeemed} exceeds points={available_points}"
         raise ApiError(409, "insufficient_points", message, {"points": available_points})
     if member is None:

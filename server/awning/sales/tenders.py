@@ -6,12 +6,12 @@ from awning.members.models import BalanceKind, Member
 from awning.money import allocate_amount, round_amount
 from awning.payments.models import FEE_METHODS, PaymentMethod
 from awning.payments.service import claim_charge
-from awning.revisions import predates_restore
 from awning.sales.models import Payment, Sale
 from awning.shifts.ledger import record_cash
 from awning.shifts.models import CashKind, Shift
 from awning.stores.context import OperationContext
 from awning.stores.models import Store
+from awning.stores.restores import is_replay
 
 
 def calculate_fee(store: Store, payments: list[Payment]) -> int:
@@ -43,7 +43,7 @@ def _spend_balance(
     context: OperationContext, sale: Sale, payment: Payment, member: Member | None
 ) -> None:
     balance = member.balance if member else 0
-    is_covered = payment.amount <= balance or predates_restore(sale.store_id, sale.created_at)
+    is_covered = payment.amount <= balance or is_replay(context)
     if member is None or not is_covered:
         message = f"amount={payment.amount} exceeds balance={balance}"
         raise ApiError(409, "insufficient_balance", message, {"amount": balance})

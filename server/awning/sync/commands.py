@@ -1,7 +1,7 @@
 import click
 from flask.cli import AppGroup
 
-from awning.sync import recovery
+from awning.sync import audit, recovery
 
 commands = AppGroup("sync", help="Recover from a failed operation or a database restore.")
 
@@ -19,4 +19,13 @@ def replay_failed() -> None:
     applied_count, failed_count = recovery.replay_failed_operations()
     click.echo(f"applied_count={applied_count} failed_count={failed_count}")
     if failed_count:
+        raise SystemExit(1)
+
+
+@commands.command("audit")
+def audit_ledgers() -> None:
+    """List the cached totals and synced records that differ from their source rows."""
+    discrepancies = list(audit.find_discrepancies())
+    click.echo("\n".join(discrepancies) or "Every cached total equals its ledger.")
+    if discrepancies:
         raise SystemExit(1)

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from typing import Any
 
-from sqlalchemy import JSON
+from sqlalchemy import JSON, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from awning.database import StoreRecord, get_current_time
@@ -18,6 +18,7 @@ class OperationResult(StoreRecord):
     """The first answer to an operation id, which every repetition receives."""
 
     __tablename__ = "operation_results"
+    __table_args__ = (Index(None, "store_id", postgresql_where=text("outcome = 'failed'")),)
 
     payload_hash: Mapped[str]
     outcome: Mapped[Outcome]

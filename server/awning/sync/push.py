@@ -21,15 +21,14 @@ from awning.revisions import write_transaction
 from awning.stores.context import Actor, OperationContext, OperationType
 from awning.stores.flags import create_flag
 from awning.stores.models import StaffMember
+from awning.stores.restores import is_recovering
 from awning.sync.models import OperationResult, Outcome
 from awning.sync.registry import OPERATION_TYPES
 from awning.sync.schemas import OperationSchema
 
 Operation = dict[str, Any]
 
-
-def apply_operations(sender: Actor, operations: list[Operation]) -> list[OperationResult]:
-    return [apply_operation(sender, operation) for operation in operations]
+INSERT_RESULT = insert(OperationResult).on_conflict_do_nothing().returning(OperationResult.id)
 
 
 def apply_direct_operation(sender: Actor, type_name: str, operation: Operation) -> None:
@@ -49,6 +48,9 @@ def apply_operation(sender: Actor, operation: Operation) -> OperationResult:
                 execute_operation(sender, operation)
             return earlier_result or result
     except ApiError as error:
+        is_order_dependent = error.status in (404, 409) and not operation["is_direct"]
+        if is_order_dependent and is_recovering(sender.store_id):
+            return _record_failure(sender, operation)
         return _record_rejection(sender, operation, error)
     except TRANSIENT_DATABASE_ERRORS:
         raise
@@ -124,7 +126,7 @@ def _insert_result(result: OperationResult) -> OperationResult | None:
     """Store `result` and return None, or return the answer for an id that is already stored."""
     names = ("store_id", "id", "payload_hash", "outcome", "error", "replay_data")
     inserted_id = db.session.connection().scalar(
-        insert(OperationResult).on_conflict_do_nothing().returning(OperationResult.id),
+        INSERT_RESULT,
         {name: getattr(result, name) for name in names},
     )
     if inserted_id:

@@ -6,6 +6,7 @@ from flask import current_app
 from sqlalchemy import func, select, update
 
 from awning.database import get_current_time
+from awning.errors import ApiError
 from awning.extensions import db
 from awning.revisions import RevisionCounter, write_transaction
 from awning.stores.context import Actor
@@ -23,21 +24,31 @@ def rotate_epochs() -> None:
     db.session.commit()
 
 
-def replay_failed_operations() -> tuple[int, int]:
-    """Apply the failed operations again, oldest first. Return the applied and failed counts."""
-    results = db.session.scalars(
-        select(OperationResult)
-        .where(OperationResult.outcome == Outcome.FAILED)
-        .order_by(OperationResult.received_at)
-    ).all()
-    failed_count = 0
-    for result in results:
-        try:
-            _replay_operation(result)
-        except Exception:
-            current_app.logger.exception("replay of operation id=%s failed", result.id)
-            failed_count += 1
-    return len(results) - failed_count, failed_count
+def replay_failed_operations(store_id: UUID | None = None) -> tuple[int, int]:
+    """Apply the failed operations of one store or all. Return the applied and failed counts."""
+    query = select(OperationResult).filter_by(outcome=Outcome.FAILED)
+    if store_id:
+        query = query.filter_by(store_id=store_id)
+    results = list(db.session.scalars(query.order_by(OperationResult.received_at)))
+    total_count = len(results)
+    # One operation may depend on a later one, so passes repeat while any succeeds.
+    while True:
+        remaining_results = [result for result in results if not _try_replay(result)]
+        if len(remaining_results) == len(results):
+            return total_count - len(results), len(results)
+        results = remaining_results
+
+
+def _try_replay(result: OperationResult) -> bool:
+    try:
+        _replay_operation(result)
+    except ApiError as error:
+        current_app.logger.info("operation id=%s is still refused: %s", result.id, error.code)
+        return False
+    except Exception:
+        current_app.logger.exception("replay of operation id=%s failed", result.id)
+        return False
+    return True
 
 
 def _replay_operation(result: OperationResult) -> None:

@@ -10,7 +10,7 @@ from awning.errors import ApiError
 from awning.extensions import socketio
 from awning.live_updates import get_staff_room, get_store_room
 from awning.stores.context import ALL_ROLES, Payload
-from awning.sync import pull, push
+from awning.sync import pull, service
 from awning.sync.schemas import PullPageSchema, PullQuerySchema, PushResultSchema, PushSchema
 
 blueprint = Blueprint("sync", __name__)
@@ -31,10 +31,7 @@ def pull_changes(query: Payload) -> Response:
 @blueprint.response(200, PushResultSchema)
 def push_operations(body: Payload) -> dict[str, Any]:
     """Apply queued operations in order and answer for each."""
-    actor = get_current_actor()
-    if body["cursor"]:
-        pull.parse_cursor(actor.store_id, body["cursor"])
-    return {"results": push.apply_operations(actor, body["operations"])}
+    return {"results": service.push_operations(get_current_actor(), **body)}
 
 
 @socketio.on("connect")

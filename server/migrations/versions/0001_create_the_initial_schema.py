@@ -69,6 +69,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
     )
     op.create_table(
+        "support_agents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.Column("session_key", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_agents")),
+        sa.UniqueConstraint("email", name=op.f("uq_support_agents_email")),
+        sa.UniqueConstraint("session_key", name=op.f("uq_support_agents_session_key")),
+    )
+    op.create_table(
+        "support_saved_replies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_saved_replies")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
@@ -83,6 +102,7 @@ def upgrade() -> None:
         sa.Column(
             "kind",
             sa.Enum(
+                "opening",
                 "topup",
                 "bonus",
                 "spend",
@@ -207,6 +227,41 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
+        "expenses",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "rent",
+                "wages",
+                "utilities",
+                "supplies",
+                "transport",
+                "marketing",
+                "repairs",
+                "stock",
+                "other",
+                name="expensecategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("spent_on", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("is_fixed_cost", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_expenses_store_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_expenses")),
+    )
+    op.create_index(
+        op.f("ix_expenses_store_id_spent_on"), "expenses", ["store_id", "spent_on"], unique=False
+    )
+    op.create_table(
         "flags",
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -233,6 +288,58 @@ def upgrade() -> None:
             ["store_id"], ["stores.id"], name=op.f("fk_images_store_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_images")),
+    )
+    op.create_table(
+        "intakes",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "recognising",
+                "review",
+                "confirmed",
+                "failed",
+                name="intakestatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("total", sa.BigInteger(), nullable=True),
+        sa.Column("image_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("unread_page_numbers", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("recognition_deadline", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_intakes_store_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_intakes")),
+    )
+    op.create_index(
+        op.f("ix_intakes_store_id_created_at"), "intakes", ["store_id", "created_at"], unique=False
+    )
+    op.create_table(
+        "invitations",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "cashier", "clerk", name="role", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_invitations_store_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_invitations")),
+        sa.UniqueConstraint("phone", "store_id", name=op.f("uq_invitations_phone_store_id")),
     )
     op.create_table(
         "member_levels",
@@ -290,6 +397,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_operation_results")),
     )
+    op.create_index(
+        op.f("ix_operation_results_store_id"),
+        "operation_results",
+        ["store_id"],
+        unique=False,
+        postgresql_where=sa.text("outcome = 'failed'"),
+    )
     op.create_table(
         "points_txns",
         sa.Column("store_id", sa.Uuid(), nullable=False),
@@ -297,7 +411,9 @@ def upgrade() -> None:
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column(
             "kind",
-            sa.Enum("sale", "refund", "void", name="pointskind", native_enum=False, length=40),
+            sa.Enum(
+                "opening", "sale", "refund", "void", name="pointskind", native_enum=False, length=40
+            ),
             nullable=False,
         ),
         sa.Column("points", sa.BigInteger(), nullable=False),
@@ -313,6 +429,30 @@ def upgrade() -> None:
         op.f("ix_points_txns_store_id_member_id_occurred_at"),
         "points_txns",
         ["store_id", "member_id", "occurred_at"],
+        unique=False,
+    )
+    op.create_table(
+        "product_aliases",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=True),
+        sa.Column("wording", sa.Text(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("factor", sa.Integer(), nullable=False),
+        sa.Column("note_unit", sa.Text(), nullable=True),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"],
+            ["stores.id"],
+            name=op.f("fk_product_aliases_store_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_product_aliases")),
+    )
+    op.create_index(
+        op.f("ix_product_aliases_store_id_wording"),
+        "product_aliases",
+        ["store_id", "wording"],
         unique=False,
     )
     op.create_table(
@@ -375,6 +515,18 @@ def upgrade() -> None:
             ["store_id"], ["stores.id"], name=op.f("fk_promotions_store_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_promotions")),
+    )
+    op.create_table(
+        "purchase_items",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=True),
+        sa.Column("qty", sa.Numeric(precision=20, scale=3), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_purchase_items_store_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_purchase_items")),
     )
     op.create_table(
         "registers",
@@ -481,7 +633,12 @@ def upgrade() -> None:
         sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("opening_float", sa.BigInteger(), nullable=False),
         sa.Column("cash_totals", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("cash_entries", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_by", sa.Uuid(), nullable=True),
+        sa.Column("counted_cash", sa.BigInteger(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("sales_summary", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
         sa.ForeignKeyConstraint(
             ["store_id"], ["stores.id"], name=op.f("fk_shifts_store_id"), ondelete="CASCADE"
         ),
@@ -493,6 +650,12 @@ def upgrade() -> None:
         ["store_id", "register_id"],
         unique=True,
         postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_shifts_store_id_register_id_closed_at"),
+        "shifts",
+        ["store_id", "register_id", "closed_at"],
+        unique=False,
     )
     op.create_table(
         "staff_members",
@@ -560,6 +723,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_stock_moves")),
     )
     op.create_index(
+        op.f("ix_stock_moves_store_id_occurred_at"),
+        "stock_moves",
+        ["store_id", "occurred_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_stock_moves_store_id_reason_occurred_at"),
         "stock_moves",
         ["store_id", "reason", "occurred_at"],
@@ -569,6 +738,62 @@ def upgrade() -> None:
         op.f("ix_stock_moves_store_id_variant_id_occurred_at"),
         "stock_moves",
         ["store_id", "variant_id", "occurred_at"],
+        unique=False,
+    )
+    op.create_table(
+        "suppliers",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("field_times", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_suppliers_store_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_suppliers")),
+    )
+    op.create_table(
+        "support_threads",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "waiting", "resolved", name="threadstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("preview", sa.Text(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("first_reply_duration", sa.Interval(), nullable=True),
+        sa.Column("rating", sa.Integer(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("staff_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("agent_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("agent_read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("staff_typed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("checklist", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("device_details", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("device_details_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"], ["support_agents.id"], name=op.f("fk_support_threads_assignee_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"],
+            ["stores.id"],
+            name=op.f("fk_support_threads_store_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_support_threads")),
+    )
+    op.create_index(
+        op.f("ix_support_threads_status_status_changed_at"),
+        "support_threads",
+        ["status", "status_changed_at"],
         unique=False,
     )
     op.create_table(
@@ -780,6 +1005,84 @@ def upgrade() -> None:
         op.f("ix_sale_lines_store_id_sale_id"), "sale_lines", ["store_id", "sale_id"], unique=False
     )
     op.create_table(
+        "support_messages",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "question",
+                "reply",
+                "resolution",
+                "rating",
+                name="messagekind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("image_id", sa.Uuid(), nullable=True),
+        sa.Column("device_details", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("guide_id", sa.Text(), nullable=True),
+        sa.Column("screen_id", sa.Text(), nullable=True),
+        sa.Column("rating", sa.Integer(), nullable=True),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("agent_name", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id", "thread_id"],
+            ["support_threads.store_id", "support_threads.id"],
+            name=op.f("fk_support_messages_store_id_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"],
+            ["stores.id"],
+            name=op.f("fk_support_messages_store_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_support_messages")),
+        sa.UniqueConstraint(
+            "store_id",
+            "thread_id",
+            "sequence",
+            name=op.f("uq_support_messages_store_id_thread_id_sequence"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_support_messages_store_id_thread_id"),
+        "support_messages",
+        ["store_id", "thread_id"],
+        unique=False,
+    )
+    op.create_table(
+        "support_notes",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("agent_name", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id", "thread_id"],
+            ["support_threads.store_id", "support_threads.id"],
+            name=op.f("fk_support_notes_store_id_thread_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_support_notes_store_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_support_notes")),
+    )
+    op.create_index(
+        op.f("ix_support_notes_store_id_thread_id"),
+        "support_notes",
+        ["store_id", "thread_id"],
+        unique=False,
+    )
+    op.create_table(
         "unit_conversions",
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -922,6 +1225,10 @@ def downgrade() -> None:
     op.drop_table("variants")
     op.drop_index(op.f("ix_unit_conversions_store_id_product_id"), table_name="unit_conversions")
     op.drop_table("unit_conversions")
+    op.drop_index(op.f("ix_support_notes_store_id_thread_id"), table_name="support_notes")
+    op.drop_table("support_notes")
+    op.drop_index(op.f("ix_support_messages_store_id_thread_id"), table_name="support_messages")
+    op.drop_table("support_messages")
     op.drop_index(op.f("ix_sale_lines_store_id_sale_id"), table_name="sale_lines")
     op.drop_index(
         op.f("ix_sale_lines_store_id_product_id"),
@@ -941,12 +1248,17 @@ def downgrade() -> None:
     op.drop_table("top_ups")
     op.drop_index(op.f("ix_sync_records_store_id_revision"), table_name="sync_records")
     op.drop_table("sync_records")
+    op.drop_index(op.f("ix_support_threads_status_status_changed_at"), table_name="support_threads")
+    op.drop_table("support_threads")
+    op.drop_table("suppliers")
     op.drop_index(op.f("ix_stock_moves_store_id_variant_id_occurred_at"), table_name="stock_moves")
     op.drop_index(op.f("ix_stock_moves_store_id_reason_occurred_at"), table_name="stock_moves")
+    op.drop_index(op.f("ix_stock_moves_store_id_occurred_at"), table_name="stock_moves")
     op.drop_table("stock_moves")
     op.drop_table("stock_levels")
     op.drop_index(op.f("ix_staff_members_user_id"), table_name="staff_members")
     op.drop_table("staff_members")
+    op.drop_index(op.f("ix_shifts_store_id_register_id_closed_at"), table_name="shifts")
     op.drop_index(
         op.f("ix_shifts_store_id_register_id"),
         table_name="shifts",
@@ -960,15 +1272,28 @@ def downgrade() -> None:
     op.drop_table("sales")
     op.drop_table("revision_counters")
     op.drop_table("registers")
+    op.drop_table("purchase_items")
     op.drop_table("promotions")
     op.drop_table("products")
+    op.drop_index(op.f("ix_product_aliases_store_id_wording"), table_name="product_aliases")
+    op.drop_table("product_aliases")
     op.drop_index(op.f("ix_points_txns_store_id_member_id_occurred_at"), table_name="points_txns")
     op.drop_table("points_txns")
+    op.drop_index(
+        op.f("ix_operation_results_store_id"),
+        table_name="operation_results",
+        postgresql_where=sa.text("outcome = 'failed'"),
+    )
     op.drop_table("operation_results")
     op.drop_table("members")
     op.drop_table("member_levels")
+    op.drop_table("invitations")
+    op.drop_index(op.f("ix_intakes_store_id_created_at"), table_name="intakes")
+    op.drop_table("intakes")
     op.drop_table("images")
     op.drop_table("flags")
+    op.drop_index(op.f("ix_expenses_store_id_spent_on"), table_name="expenses")
+    op.drop_table("expenses")
     op.drop_index(
         op.f("ix_charges_store_id"),
         table_name="charges",
@@ -987,6 +1312,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_balance_txns_store_id_member_id_occurred_at"), table_name="balance_txns")
     op.drop_table("balance_txns")
     op.drop_table("users")
+    op.drop_table("support_saved_replies")
+    op.drop_table("support_agents")
     op.drop_table("stores")
     op.drop_table("sign_in_codes")
     op.drop_table("catalog_prices")

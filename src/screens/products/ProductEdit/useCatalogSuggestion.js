@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from "react";
 import { useServices } from "../../../hooks/useApp";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useServerQuery } from "../../../hooks/useServerQuery";
+import { formatItemName } from "../../../state/scanning";
 
 /** Fills the form's name and price, where they are still empty, from the entry of `barcode`. */
 export function useCatalogSuggestion(form, barcode) {
@@ -15,7 +16,7 @@ export function useCatalogSuggestion(form, barcode) {
   });
 
   const fillEmptyFields = useEffectEvent(() => {
-    const suggestions = { name: item.name, price: formatMoneyInput(item.refPrice) };
+    const suggestions = { name: formatItemName(item), price: formatMoneyInput(item.refPrice) };
     for (const [name, text] of Object.entries(suggestions)) {
       if (!form.getValues(name)) form.changeValue(name, text);
     }

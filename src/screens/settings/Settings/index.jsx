@@ -24,11 +24,12 @@ export default function SettingsScreen({ navigation }) {
     return (
       <Section key={name} title={t(`settings.sections.${name}`)}>
         <Card isList>
-          {links.map(({ routeName, ...appearance }) => (
+          {links.map(({ routeName, Badge, ...appearance }) => (
             <ListRow
               key={routeName}
               hasChevron
               {...appearance}
+              trailing={Badge && <Badge />}
               title={t(`routes.${routeName}`)}
               onPress={() => navigation.navigate(routeName)}
             />

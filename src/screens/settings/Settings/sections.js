@@ -1,3 +1,5 @@
+import UnreadBadge from "../../support/UnreadBadge";
+
 /** Section name -> the screens that it links to. A role sees only the screens it may open. */
 export const SECTIONS = {
   store: [
@@ -23,7 +25,7 @@ export const SECTIONS = {
     { routeName: "StoreData", icon: "archive-outline", tone: "warning" },
   ],
   support: [
-    { routeName: "Help", icon: "help-buoy-outline", tone: "error" },
+    { routeName: "Help", icon: "help-buoy-outline", tone: "error", Badge: UnreadBadge },
     { routeName: "Credits", icon: "information-circle-outline", tone: "info" },
   ],
 };
