@@ -3,6 +3,8 @@
 from typing import TypeVar
 from uuid import UUID
 
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
+
 from awning.database import StoreRecord
 from awning.errors import ApiError
 from awning.extensions import db
@@ -23,3 +25,9 @@ def get_record(model: type[RecordT], store_id: UUID, record_id: UUID) -> RecordT
     if record is None:
         raise ApiError(404, "not_found", f"{model.__name__} id={record_id} does not exist")
     return record
+
+
+def select_by_ids(model: type[RecordT]) -> Select[RecordT]:
+    """Return a query with the parameters `store_id` and `ids`, for a hot path to build once."""
+    ids = bindparam("ids", type_=ARRAY(Uuid))
+    return select(model).where(model.store_id == bindparam("store_id"), model.id == any_(ids))

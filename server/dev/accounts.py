@@ -11,7 +11,7 @@ from awning.schemas import MIN_TIME
 from awning.stores.context import Actor
 from awning.stores.models import Role, StaffMember
 from awning.stores.service import create_store
-from awning.sync.push import execute_operation
+from awning.sync.preparation import prepare_operation
 from awning.sync.schemas import OperationSchema
 from dev.payloads import Json, build_operation
 
@@ -37,6 +37,6 @@ def create_staff_member(store_id: UUID, phone: str, staff_name: str, role: Role)
 def run_operation(session: Session, type_name: str, payload: Json, occurred_at: datetime) -> None:
     """Apply an operation inside the caller's write transaction."""
     actor = Actor(session.store_id, session.staff_id, session.role, session.register_id)
-    execute_operation(
-        actor, operation_schema.load(build_operation(type_name, payload, occurred_at))
-    )
+    operation = operation_schema.load(build_operation(type_name, payload, occurred_at))
+    handle_operation = prepare_operation(actor, operation)
+    handle_operation()

@@ -11,7 +11,10 @@ from awning.extensions import db
 from awning.inventory.models import MoveReason, StockLevel, StockMove
 from awning.inventory.schemas import STOCK_LEVELS
 from awning.products.models import Variant
+from awning.records import select_by_ids
 from awning.stores.context import OperationContext
+
+SELECT_LEVELS = select_by_ids(StockLevel)
 
 
 def build_move(
@@ -67,8 +70,8 @@ def record_counts(context: OperationContext, counted_quantities: dict[Variant, D
 def get_stock_levels(store_id: UUID, variant_ids: Iterable[UUID]) -> dict[UUID, StockLevel]:
     """Map each variant id to its level, adding an empty level where there is none."""
     unique_ids = set(variant_ids)
-    query = select(StockLevel).where(StockLevel.store_id == store_id, StockLevel.id.in_(unique_ids))
-    levels = {level.id: level for level in db.session.scalars(query)}
+    parameters = {"store_id": store_id, "ids": list(unique_ids)}
+    levels = {level.id: level for level in db.session.scalars(SELECT_LEVELS, parameters)}
     for variant_id in unique_ids - levels.keys():
         levels[variant_id] = StockLevel(store_id=store_id, id=variant_id, qty=Decimal(0))
         db.session.add(levels[variant_id])

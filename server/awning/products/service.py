@@ -3,7 +3,6 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from pypinyin import Style, lazy_pinyin
-from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
 from awning.errors import ApiError, require_fields
@@ -13,9 +12,10 @@ from awning.products.costs import set_product_cost
 from awning.products.merging import merge_duplicate
 from awning.products.models import Product, UnitConversion, Variant
 from awning.products.schemas import PRODUCTS
-from awning.records import find_record, get_record
+from awning.records import find_record, get_record, select_by_ids
 from awning.stores.context import STOCK_ROLES, OperationContext, Payload
 
+SELECT_VARIANTS = select_by_ids(Variant).options(joinedload(Variant.product, innerjoin=True))
 CHINESE_CHARACTER = re.compile("[\u3400-\u9fff]")
 
 
@@ -57,14 +57,10 @@ def apply_product_fields(context: OperationContext, product: Product, values: Pa
 
 def find_variants(store_id: UUID, variant_ids: Iterable[UUID]) -> dict[UUID, Variant]:
     """Map each known id to its variant, following merges, with `product` loaded."""
-    query = (
-        select(Variant)
-        .options(joinedload(Variant.product, innerjoin=True))
-        .where(Variant.store_id == store_id, Variant.id.in_(set(variant_ids)))
-    )
+    parameters = {"store_id": store_id, "ids": list(set(variant_ids))}
     return {
-        variant.id: get_record(Variant, store_id, variant.id)
-        for variant in db.session.scalars(query).all()
+        variant.id: get_record(Variant, store_id, variant.id) if variant.merged_into_id else variant
+        for variant in db.session.scalars(SELECT_VARIANTS, parameters).all()
     }
 
 

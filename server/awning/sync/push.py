@@ -2,31 +2,21 @@
 
 import hashlib
 import json
-from dataclasses import replace
-from typing import Any
-from uuid import UUID
 
 from flask import current_app
-from marshmallow import ValidationError
 from psycopg.errors import UniqueViolation
 from sqlalchemy.dialects.postgresql import insert
 
-from awning.auth.access import check_role
-from awning.auth.tokens import has_used_register
-from awning.database import get_current_time
-from awning.errors import TRANSIENT_DATABASE_ERRORS, ApiError, build_validation_error
+from awning.errors import TRANSIENT_DATABASE_ERRORS, ApiError
 from awning.extensions import db
 from awning.records import get_record
 from awning.revisions import write_transaction
-from awning.stores.context import Actor, OperationContext, OperationType
+from awning.stores.context import Actor
 from awning.stores.flags import create_flag
-from awning.stores.models import StaffMember
 from awning.stores.restores import is_recovering
 from awning.sync.models import OperationResult, Outcome
-from awning.sync.registry import OPERATION_TYPES
+from awning.sync.preparation import Operation, build_context, prepare_operation
 from awning.sync.schemas import OperationSchema
-
-Operation = dict[str, Any]
 
 INSERT_RESULT = insert(OperationResult).on_conflict_do_nothing().returning(OperationResult.id)
 
@@ -41,11 +31,12 @@ def apply_direct_operation(sender: Actor, type_name: str, operation: Operation) 
 def apply_operation(sender: Actor, operation: Operation) -> OperationResult:
     """Return the operation's result. Only a transient database error propagates."""
     try:
+        handle_operation = prepare_operation(sender, operation)
+        result = _build_result(sender, operation, Outcome.APPLIED)
         with write_transaction(sender.store_id):
-            result = _build_result(sender, operation, Outcome.APPLIED)
             earlier_result = _insert_result(result)
             if earlier_result is None:
-                execute_operation(sender, operation)
+                handle_operation()
             return earlier_result or result
     except ApiError as error:
         is_order_dependent = error.status in (404, 409) and not operation["is_direct"]
@@ -62,54 +53,9 @@ def apply_operation(sender: Actor, operation: Operation) -> OperationResult:
         return _record_failure(sender, operation)
 
 
-def execute_operation(sender: Actor, operation: Operation) -> None:
-    """Authorise, validate and handle `operation` inside the caller's write transaction."""
-    operation_type = OPERATION_TYPES.get(operation["type"])
-    if operation_type is None:
-        raise ApiError(422, "unknown_operation", f"type={operation['type']!r} is not supported")
-    context = _authorize_operation(_build_context(sender, operation), operation, operation_type)
-    try:
-        payload = operation_type.schema.load(operation["payload"])
-    except ValidationError as error:
-        raise build_validation_error(error.messages) from None
-    operation_type.handler(context, payload)
-
-
 def _is_duplicate_id_error(error: Exception) -> bool:
     cause = error.__cause__
     return isinstance(cause, UniqueViolation) and str(cause.diag.constraint_name).startswith("pk_")
-
-
-def _build_context(sender: Actor, operation: Operation) -> OperationContext:
-    occurred_at = min(operation["occurred_at"], get_current_time())
-    return OperationContext(
-        **vars(sender),
-        operation_id=operation["id"],
-        occurred_at=occurred_at,
-        is_direct=operation["is_direct"],
-    )
-
-
-def _authorize_operation(
-    context: OperationContext, operation: Operation, operation_type: OperationType
-) -> OperationContext:
-    """Return `context` with the operation's author in place of its sender."""
-    author_id: UUID = operation.get("staff_id", context.staff_id)
-    is_author_active = True
-    if author_id != context.staff_id:
-        is_colleague = has_used_register(context.store_id, author_id, context.register_id)
-        if not (operation_type.is_fact and is_colleague):
-            raise ApiError(403, "forbidden", f"operation needs the token of staff_id={author_id}")
-        author = get_record(StaffMember, context.store_id, author_id)
-        is_author_active = author.active
-        context = replace(context, staff_id=author.id, role=author.role)
-
-    if context.is_direct or not operation_type.is_fact:
-        check_role(context.role, operation_type.roles)
-    elif context.role not in operation_type.roles or not is_author_active:
-        details = {"operationType": operation_type.name}
-        create_flag(context, "author_not_permitted", context.operation_id, details)
-    return context
 
 
 def _build_result(sender: Actor, operation: Operation, outcome: Outcome) -> OperationResult:
@@ -156,5 +102,5 @@ def _record_failure(sender: Actor, operation: Operation) -> OperationResult:
         earlier_result = _insert_result(result)
         if earlier_result is None:
             details = {"operationType": operation["type"]}
-            create_flag(_build_context(sender, operation), "operation_failed", result.id, details)
+            create_flag(build_context(sender, operation), "operation_failed", result.id, details)
         return earlier_result or result

@@ -13,7 +13,7 @@ from awning.stores.context import Actor
 from awning.stores.models import Flag, Role
 from awning.stores.schemas import FLAGS
 from awning.sync.models import OperationResult, Outcome
-from awning.sync.push import execute_operation
+from awning.sync.preparation import prepare_operation
 from awning.sync.schemas import OperationSchema
 
 
@@ -62,7 +62,10 @@ def _replay_operation(result: OperationResult) -> None:
             role=Role(sender["role"]),
             register_id=UUID(sender["register_id"]),
         )
-        execute_operation(actor, OperationSchema().load(result.replay_data["operation"]))
+        handle_operation = prepare_operation(
+            actor, OperationSchema().load(result.replay_data["operation"])
+        )
+        handle_operation()
         result.outcome = Outcome.APPLIED
         result.error = None
         result.replay_data = None

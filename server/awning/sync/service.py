@@ -1,8 +1,9 @@
 from awning.stores.context import Actor
 from awning.stores.restores import is_recovering
 from awning.sync.models import OperationResult
+from awning.sync.preparation import Operation
 from awning.sync.pull import parse_cursor
-from awning.sync.push import Operation, apply_operation
+from awning.sync.push import apply_operation
 from awning.sync.recovery import replay_failed_operations
 
 

@@ -41,7 +41,8 @@ export default function Sheet({ title, subtitle, footer, isTall = false, onClose
         />
         <KeyboardSafeView style={styles.panelArea}>
           <Panel isTall={isTall} onClose={onClose}>
-            <Row style={styles.header}>
+            {/* In a browser this takes the first focus, so a scanner's Enter cannot press Close. */}
+            <Row tabIndex={-1} style={styles.header}>
               <Stack isFlexible gap="none">
                 <AppText variant="title" role="heading" numberOfLines={2}>
                   {title}

@@ -28,7 +28,12 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes, shadows
     ...shadows.raised,
   },
   tallDialog: { height: sizes.readableWidth },
-  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  header: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
   body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   tallBody: { flex: 1 },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
