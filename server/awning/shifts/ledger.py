@@ -11,23 +11,32 @@ from awning.stores.context import OperationContext
 
 
 def get_or_open_shift(context: OperationContext) -> Shift:
-    """Return the register's open shift. A new one takes the operation's id, as on the device."""
+    """Return the register's shift at `context.occurred_at`, opening one if there is none.
+
+    An operation that a restore deferred thus joins its own shift, even if that has since closed.
+    """
     shift = db.session.scalar(
-        select(Shift).filter_by(
-            store_id=context.store_id, register_id=context.register_id, closed_at=None
-        )
+        select(Shift)
+        .filter_by(store_id=context.store_id, register_id=context.register_id)
+        .where(Shift.closed_at.is_(None) | (Shift.closed_at > context.occurred_at))
+        .order_by(Shift.closed_at.nulls_last())
     )
-    if shift is None:
-        shift = Shift(
-            store_id=context.store_id,
-            id=context.operation_id,
-            register_id=context.register_id,
-            opened_by=context.staff_id,
-            opened_at=context.occurred_at,
-            cash_totals={},
-        )
-        db.session.add(shift)
-        SHIFTS.publish(shift)
+    return shift or create_shift(context)
+
+
+def create_shift(context: OperationContext) -> Shift:
+    """Add a shift that takes the operation's id, as on the device."""
+    shift = Shift(
+        store_id=context.store_id,
+        id=context.operation_id,
+        register_id=context.register_id,
+        opened_by=context.staff_id,
+        opened_at=context.occurred_at,
+        cash_totals={},
+        cash_entries=[],
+    )
+    db.session.add(shift)
+    SHIFTS.publish(shift)
     return shift
 
 

@@ -25,6 +25,7 @@ class Shift(StoreRecord):
         Index(
             None, "store_id", "register_id", unique=True, postgresql_where=text("closed_at IS NULL")
         ),
+        Index(None, "store_id", "register_id", "closed_at"),
     )
 
     register_id: Mapped[UUID]
@@ -33,7 +34,14 @@ class Shift(StoreRecord):
     opening_float: Mapped[Money] = mapped_column(default=0)
     # `CashKind` value -> the cached signed sum of its movements.
     cash_totals: Mapped[dict[str, Any]]
+    # The paid-in and paid-out movements with their notes, in the wire form of `CashEntrySchema`.
+    cash_entries: Mapped[list[dict[str, Any]]] = mapped_column(default=list)
     closed_at: Mapped[datetime | None]
+    closed_by: Mapped[UUID | None]
+    counted_cash: Mapped[Money | None]
+    note: Mapped[str] = mapped_column(default="")
+    # The register's own `SalesSummarySchema` of the shift, sent at close.
+    sales_summary: Mapped[dict[str, Any] | None]
 
 
 class CashMovement(StoreRecord):

@@ -1,1 +1,3 @@
-export const shiftRoutes = [];
+import ShiftScreen from "./Shift";
+
+export const shiftRoutes = [{ name: "Shift", component: ShiftScreen, permission: "sell" }];
