@@ -1,0 +1,115 @@
+import { screen } from "@testing-library/react-native";
+
+import { fillField, pressButton, renderApp, renderDevice } from "../../../test/renderApp";
+import { AppError } from "../../domain/errors";
+
+const FIGURES = { saleCount: 4, refundAmount: 0, netSales: 11_200 };
+const BREAKDOWN = {
+  rows: [{ id: "2027-01-15", name: "Tea", ...FIGURES }],
+  rowCount: 1,
+  totals: FIGURES,
+  previousTotals: { ...FIGURES, netSales: 10_000 },
+};
+const NO_EXPENSES = { rows: [], rowCount: 0, totals: { amount: 0 }, previousTotals: { amount: 0 } };
+const PROFIT = { salesAmount: 11_200, uncostedSales: 700, grossProfit: 4000, netProfit: 3000 };
+const BREAK_EVEN = {
+  status: "on_pace",
+  grossProfit: 800_000,
+  uncostedSales: 0,
+  fixedCost: 1_000_000,
+  ratePct: 80,
+  projectedProfit: 1_653_333,
+  expectedOn: "2027-01-19",
+};
+const PAYBACK = {
+  status: "not_reached",
+  investment: 5000,
+  netProfit: -100,
+  monthlyNetProfit: -200,
+  paybackMonths: null,
+};
+
+function renderReports(path, endpoints) {
+  const reports = {
+    getBreakdown: async ({ groupBy }) => (groupBy === "expense" ? NO_EXPENSES : BREAKDOWN),
+    getProfit: async () => ({ totals: PROFIT, previousTotals: PROFIT }),
+    getBreakEven: async () => BREAK_EVEN,
+    getPayback: async () => PAYBACK,
+    ...endpoints,
+  };
+  return renderApp({ path, api: { reports } });
+}
+
+test("compares net sales with the week before", async () => {
+  await renderReports("reports");
+
+  expect(await screen.findByText("12% on last week")).toBeOnTheScreen();
+});
+
+test("names the sales that profit leaves out", async () => {
+  await renderReports("reports");
+
+  expect(await screen.findByText(/^\$7.00 of sales has no cost/)).toBeOnTheScreen();
+});
+
+test("asks for the fixed cost when it is zero", async () => {
+  const breakEven = { ...BREAK_EVEN, status: "no_fixed_cost", fixedCost: 0, ratePct: null };
+
+  await renderReports("reports", { getBreakEven: async () => breakEven });
+
+  expect(await screen.findByRole("button", { name: "Enter fixed costs" })).toBeOnTheScreen();
+});
+
+test("shows the last figures with their time after an offline restart", async () => {
+  const device = await renderReports("reports");
+  await screen.findByText("80%");
+  screen.unmount();
+  await device.setOnline(false);
+  device.server.clock.time += 24 * 60 * 60 * 1000;
+
+  await renderDevice(device, "reports");
+
+  expect(await screen.findByText(/^Figures from Jan 15, 2027, 12:00/)).toBeOnTheScreen();
+  expect(screen.getByText("80%")).toBeOnTheScreen();
+});
+
+test("gives the day on which the month should break even", async () => {
+  await renderReports("report?name=forecast");
+
+  expect(await screen.findByText("At this pace you break even on January 19.")).toBeOnTheScreen();
+});
+
+test("shows payback as not reached without a net profit", async () => {
+  await renderReports("report?name=forecast");
+
+  expect(await screen.findByText("Not reached")).toBeOnTheScreen();
+});
+
+test("repeats a failed expense save with the same id and values", async () => {
+  const saveExpense = jest.fn().mockRejectedValueOnce(new AppError("timeout", "no response"));
+  await renderReports("report?name=expense", { saveExpense });
+  await pressButton("Add expense");
+  await fillField("Amount", "12.50");
+  await pressButton(/^Category/);
+  await pressButton("Repairs", "radio");
+  await pressButton("Save");
+
+  await pressButton("Save");
+
+  expect(saveExpense).toHaveBeenNthCalledWith(2, saveExpense.mock.calls[0][0], {
+    amount: 1250,
+    category: "repairs",
+    spentOn: "2027-01-15",
+    note: "",
+    isFixedCost: false,
+  });
+});
+
+test("refuses to assess a product with a price of zero", async () => {
+  await renderReports("report?name=feasibility");
+  await fillField("Selling price", "0");
+
+  await pressButton("Check product");
+
+  expect(await screen.findByText("Enter more than zero.")).toBeOnTheScreen();
+});
