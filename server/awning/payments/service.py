@@ -27,6 +27,11 @@ def get_gateway() -> PaymentGateway:
     return gateway
 
 
+def build_order_number(store_id: UUID, charge_id: UUID) -> str:
+    """Stores share the gateway and choose their own charge ids, so the number depends on both."""
+    return uuid5(store_id, charge_id.hex).hex
+
+
 def create_charge(store_id: UUID, charge_id: UUID, amount: int, code: str) -> Charge:
     """Charge `code`. A repeated `charge_id` only queries the first attempt."""
     gateway = get_gateway()
@@ -39,8 +44,9 @@ def create_charge(store_id: UUID, charge_id: UUID, amount: int, code: str) -> Ch
             )
     if not is_new:
         return settle_charge(store_id, charge_id)
+    order_number = build_order_number(store_id, charge_id)
     return _record_gateway_call(
-        store_id, charge_id, lambda: gateway.create_charge(charge_id.hex, amount, currency, code)
+        store_id, charge_id, lambda: gateway.create_charge(order_number, amount, currency, code)
     )
 
 
@@ -48,7 +54,8 @@ def settle_charge(store_id: UUID, charge_id: UUID) -> Charge:
     """Advance a pending charge: query it, and reverse it once cancelled or past the timeout."""
     charge = get_record(Charge, store_id, charge_id)
     if charge.status == ChargeStatus.PENDING and not charge.is_reversal_requested:
-        _record_gateway_call(store_id, charge_id, lambda: get_gateway().query_charge(charge_id.hex))
+        order_number = build_order_number(store_id, charge_id)
+        _record_gateway_call(store_id, charge_id, lambda: get_gateway().query_charge(order_number))
     if charge.status == ChargeStatus.PENDING and charge.is_reversal_requested:
         _reverse_charge(charge)
     return charge
@@ -101,7 +108,8 @@ def queue_charge_refund(store_id: UUID, charge_id: UUID, amount: int, refund_id:
 
 
 def send_charge_refund(refund: ChargeRefund) -> None:
-    get_gateway().refund_charge(refund.charge_id.hex, refund.id.hex, refund.amount)
+    order_number = build_order_number(refund.store_id, refund.charge_id)
+    get_gateway().refund_charge(order_number, refund.id.hex, refund.amount)
     refund.completed_at = get_current_time()
     db.session.commit()
 
@@ -124,7 +132,7 @@ def _record_gateway_call(
 
 def _reverse_charge(charge: Charge) -> None:
     try:
-        get_gateway().reverse_charge(charge.id.hex)
+        get_gateway().reverse_charge(build_order_number(charge.store_id, charge.id))
     except GatewayError:
         current_app.logger.warning("reversal of charge_id=%s will be repeated", charge.id)
         return

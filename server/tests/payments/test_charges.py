@@ -35,6 +35,17 @@ def test_sale_keeps_the_provider_reference(owner):
     assert post_code_sale(owner, charge)["payments"][0]["providerRef"] == charge["providerRef"]
 
 
+def test_cancelling_the_same_charge_id_in_another_store_refunds_nothing(
+    owner, other_owner, gateway
+):
+    charge = charge_code(owner)
+    charge_code(other_owner, fakes.PENDING_FOREVER, charge["id"])
+
+    cancel_charge(other_owner, charge)
+
+    assert (len(gateway.orders), gateway.get_collected_amount()) == (2, 1000)
+
+
 def test_declined_charge_pays_for_no_sale(owner):
     assert post_code_sale(owner, charge_code(owner, fakes.DECLINED))["code"] == "charge_not_paid"
 
