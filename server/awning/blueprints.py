@@ -5,6 +5,7 @@ from awning.alerts.routes import blueprint as alerts_blueprint
 from awning.auth.routes import blueprint as auth_blueprint
 from awning.catalog.commands import commands as catalog_commands
 from awning.catalog.routes import blueprint as catalog_blueprint
+from awning.health import blueprint as health_blueprint
 from awning.images.routes import blueprint as images_blueprint
 from awning.imports.commands import commands as imports_commands
 from awning.imports.routes import blueprint as imports_blueprint
@@ -31,6 +32,7 @@ from awning.sync.schemas import OperationPayloadsSchema
 
 
 def register_blueprints(app: Flask, api: Api) -> None:
+    api.register_blueprint(health_blueprint)
     api.register_blueprint(stores_blueprint)
     api.register_blueprint(auth_blueprint)
     api.register_blueprint(catalog_blueprint)

@@ -1,10 +1,11 @@
-"""Input limits. `src/domain/limits.js` enforces the same values at entry."""
+"""Size limits. `src/domain/limits.js` enforces the same input limits at entry."""
 
 MAX_BODY_BYTES = 5 * 1024 * 1024
 MAX_IMAGE_BYTES = 15 * 1024 * 1024
 MAX_IMAGE_PIXELS = 50_000_000
 MAX_IMPORT_BYTES = 20 * 1024 * 1024
 MAX_IMPORT_ROWS = 100_000
+MAX_IMPORT_COLUMNS = 256
 MAX_PUSH_OPERATIONS = 200
 MAX_LINES = 1_500
 MAX_QTY = 99_999
@@ -12,3 +13,6 @@ MAX_AMOUNT = 10**11
 MAX_NAME_LENGTH = 200
 MAX_BARCODE_LENGTH = 64
 MAX_MESSAGE_LENGTH = 4_000
+
+# Rows in one page of a list route.
+PAGE_SIZE = 50

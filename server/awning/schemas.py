@@ -3,6 +3,7 @@
 import re
 from datetime import UTC, datetime
 from decimal import Decimal
+from functools import partial
 from typing import Any
 
 from marshmallow import Schema, ValidationError, fields, validate
@@ -23,6 +24,16 @@ def convert_to_camel_case(name: str) -> str:
 class CamelCaseSchema(Schema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         field_obj.data_key = field_obj.data_key or convert_to_camel_case(field_name)
+        if isinstance(field_obj, fields.List):
+            field_obj.pre_load = [partial(validate_list_length, field_obj), *field_obj.pre_load]
+
+
+def validate_list_length(field: fields.List[Any], value: object) -> object:
+    """marshmallow checks the length last, after loading what may be a million items."""
+    for validator in field.validators:
+        if isinstance(validator, validate.Length) and isinstance(value, list):
+            validator(value)
+    return value
 
 
 class IdSchema(CamelCaseSchema):
@@ -68,7 +79,7 @@ class DecimalField(fields.Decimal):
         self, *, minimum: float = 0, maximum: float, max_places: int, **options: Any
     ) -> None:
         def validate_places(value: Decimal) -> None:
-            if abs(value) <= max(maximum, -minimum) and value != round(value, max_places):
+            if value.copy_abs() <= max(maximum, -minimum) and value != round(value, max_places):
                 raise ValidationError(f"Must have at most {max_places} decimal places.")
 
         value_range = validate.Range(Decimal(str(minimum)), Decimal(str(maximum)))

@@ -9,7 +9,7 @@ from flask import current_app
 from sqlalchemy.dialects.postgresql import insert
 
 from awning.auth.models import SignInCode
-from awning.auth.tasks import send_code_mail
+from awning.auth.tasks import deliver_code
 from awning.database import get_current_time
 from awning.errors import ApiError
 from awning.extensions import db
@@ -20,7 +20,7 @@ MAX_FAILURE_COUNT = 5
 
 
 def issue_code(phone: str, language: str) -> None:
-    """Replace the code of the normalised `phone` and queue its delivery."""
+    """Replace the code of the normalised `phone` and deliver it."""
     expires_at = get_current_time() + CODE_LIFETIME
     db.session.execute(
         insert(SignInCode).values(phone=phone, expires_at=expires_at).on_conflict_do_nothing()
@@ -31,8 +31,7 @@ def issue_code(phone: str, language: str) -> None:
     sign_in_code.code_hash = hash_secret(f"{phone}:{code}")
     sign_in_code.expires_at = expires_at
     db.session.commit()
-    # `argsrepr` keeps the phone and the code out of the worker's log.
-    send_code_mail.apply_async((phone, code, language), argsrepr="(redacted)", expires=expires_at)
+    deliver_code(phone, code, language, expires_at)
 
 
 def consume_code(phone: str, code: str) -> None:

@@ -11,12 +11,14 @@ from awning.imports.cells import Cell, CellError, clean_text
 from awning.imports.numbers import infer_decimal_separator, parse_number
 from awning.imports.spreadsheets import read_spreadsheet
 from awning.imports.tables import NumberedRow, Table, TitlePatterns
-from awning.limits import MAX_IMPORT_ROWS
+from awning.limits import MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS
 
 Parser = Callable[[Cell], Any]
 
 EMPTY_MARKERS = {"", "-", "–", "—", "N/A", "n/a", "#N/A", "NULL", "null"}
 TOTAL_LABELS = {"total", "totals", "grandtotal", "合计", "总计"}
+# Excel's limit, which bounds the blank rows that `MAX_IMPORT_ROWS` does not count.
+LAST_SPREADSHEET_ROW = 1_048_576
 
 
 @dataclass(frozen=True)
@@ -125,13 +127,23 @@ class Sheet:
 def _read_data_rows(table: Table, titles: list[str]) -> dict[int, Sequence[Cell]]:
     rows = dict(islice(_clean_rows(table, titles), MAX_IMPORT_ROWS + 1))
     if len(rows) > MAX_IMPORT_ROWS:
-        message = f"row count exceeds max_rows={MAX_IMPORT_ROWS}"
-        raise ApiError(413, "too_many_rows", message, {"maxRows": MAX_IMPORT_ROWS})
+        raise _build_row_limit_error()
     if not rows:
         raise ApiError(422, "no_rows", "file has no row below its header")
     if _is_total_row(rows[max(rows)]):
         rows.popitem()
     return rows
+
+
+def _build_row_limit_error() -> ApiError:
+    message = f"row count exceeds max_rows={MAX_IMPORT_ROWS}"
+    return ApiError(413, "too_many_rows", message, {"maxRows": MAX_IMPORT_ROWS})
+
+
+def _check_column_count(cells: Sequence[Cell]) -> None:
+    if len(cells) > MAX_IMPORT_COLUMNS:
+        message = f"column count exceeds max_columns={MAX_IMPORT_COLUMNS}"
+        raise ApiError(413, "too_many_columns", message, {"maxColumns": MAX_IMPORT_COLUMNS})
 
 
 def _is_total_row(cells: Sequence[Cell]) -> bool:
@@ -141,7 +153,11 @@ def _is_total_row(cells: Sequence[Cell]) -> bool:
 
 def _clean_rows(table: Table, titles: list[str]) -> Iterator[NumberedRow]:
     """Pad each row to the header's width, and drop empty rows and repeats of the header."""
+    _check_column_count(titles)
     for row_number, raw_cells in table.rows:
+        if row_number > LAST_SPREADSHEET_ROW:
+            raise _build_row_limit_error()
+        _check_column_count(raw_cells)
         cells = [clean_text(cell) if cell and isinstance(cell, str) else cell for cell in raw_cells]
         if any(cells) and cells != titles:
             yield row_number, cells + [""] * (len(titles) - len(cells))

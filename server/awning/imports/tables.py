@@ -9,6 +9,7 @@ from unicodedata import normalize
 
 from awning.errors import ApiError
 from awning.imports.cells import Cell
+from awning.limits import MAX_IMPORT_COLUMNS
 
 # Field name -> regular expressions for its normalised column title, best first.
 TitlePatterns = Mapping[str, Sequence[str]]
@@ -19,6 +20,8 @@ DELIMITERS = ",;\t|"
 HEADER_SEARCH_ROW_COUNT = 30
 TITLE_QUALIFIER = re.compile(r"\(.*?\)|\[.*?\]")
 MAX_TITLE_LENGTH = 200
+# One more than an import accepts, so that it can detect the excess.
+MAX_TITLE_COUNT = MAX_IMPORT_COLUMNS + 1
 
 
 @dataclass(frozen=True)
@@ -39,7 +42,7 @@ def find_table(rows: Iterable[Sequence[Cell]], patterns: TitlePatterns) -> Table
     leading_rows = list(islice(numbered_rows, HEADER_SEARCH_ROW_COUNT)) or [(1, [])]
     tables = []
     for row_number, cells in leading_rows:
-        titles = [str(cell).strip()[:MAX_TITLE_LENGTH] for cell in cells]
+        titles = [str(cell).strip()[:MAX_TITLE_LENGTH] for cell in cells[:MAX_TITLE_COUNT]]
         data_rows = chain(leading_rows[row_number:], numbered_rows)
         tables.append(Table(titles, data_rows, _match_titles(titles, patterns)))
     return max(tables, key=rate_table)
@@ -50,7 +53,8 @@ def read_delimited_table(lines: Iterator[str], patterns: TitlePatterns) -> Table
     leading_lines = list(islice(lines, HEADER_SEARCH_ROW_COUNT))
 
     def rate_delimiter(delimiter: str) -> tuple[int, int]:
-        return rate_table(find_table((line.split(delimiter) for line in leading_lines), patterns))
+        rows = (line.split(delimiter, MAX_TITLE_COUNT) for line in leading_lines)
+        return rate_table(find_table(rows, patterns))
 
     delimiter = max(DELIMITERS, key=rate_delimiter)
     return find_table(_split_lines(chain(leading_lines, lines), delimiter), patterns)

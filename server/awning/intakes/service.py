@@ -5,6 +5,8 @@ from datetime import timedelta
 from typing import IO
 from uuid import UUID, uuid4
 
+from celery.exceptions import OperationalError as BrokerError
+from flask import current_app
 from sqlalchemy import delete, select, update
 
 from awning.database import get_current_time
@@ -16,7 +18,7 @@ from awning.intakes.confirmation import check_unconfirmed
 from awning.intakes.models import Intake, IntakeStatus
 from awning.intakes.pages import decode_pages
 from awning.intakes.tasks import recognise_intake
-from awning.inventory.schemas import PAGE_SIZE
+from awning.limits import PAGE_SIZE
 from awning.records import get_record
 from awning.revisions import write_transaction
 from awning.stores.context import Actor
@@ -35,7 +37,7 @@ def create_photo_intake(actor: Actor, streams: Iterable[IO[bytes]]) -> Intake:
     _begin_attempt(intake)
     db.session.add(intake)
     db.session.commit()
-    recognise_intake.delay(intake.store_id, intake.id)
+    _queue_attempt(intake)
     return get_intake(intake.store_id, intake.id)
 
 
@@ -46,7 +48,7 @@ def retry_recognition(store_id: UUID, intake_id: UUID) -> Intake:
             message = f"intake id={intake_id} has status={intake.status}"
             raise ApiError(409, "intake_not_failed", message)
         _begin_attempt(intake)
-    recognise_intake.delay(store_id, intake_id)
+    _queue_attempt(intake)
     return get_intake(store_id, intake_id)
 
 
@@ -75,6 +77,15 @@ def _begin_attempt(intake: Intake) -> None:
     intake.status = IntakeStatus.RECOGNISING
     intake.error_code = None
     intake.recognition_deadline = get_current_time() + RECOGNITION_TIMEOUT
+
+
+def _queue_attempt(intake: Intake) -> None:
+    try:
+        arguments = (intake.store_id, intake.id)
+        recognise_intake.apply_async(arguments, expires=intake.recognition_deadline)
+    except BrokerError:
+        # The pages are stored, so the attempt times out and can be retried.
+        current_app.logger.warning("broker is unreachable; intake_id=%s is not queued", intake.id)
 
 
 def _fail_overdue_intakes(store_id: UUID) -> None:

@@ -8,12 +8,11 @@ from uuid import UUID
 from sqlalchemy import select
 
 from awning.extensions import db
+from awning.limits import PAGE_SIZE
 from awning.members.models import BalanceKind, BalanceTxn, Member, PointsKind, PointsTxn
 from awning.members.schemas import MEMBERS
 from awning.records import get_record
 from awning.stores.context import OperationContext
-
-PAGE_SIZE = 50
 
 TxnT = TypeVar("TxnT", BalanceTxn, PointsTxn)
 

@@ -7,12 +7,11 @@ from sqlalchemy.orm import selectinload
 
 from awning.barcodes import get_barcode_key
 from awning.extensions import db
+from awning.limits import PAGE_SIZE
 from awning.members.models import Member
 from awning.products.models import BarcodeKey
 from awning.sales.models import Payment, Sale, SaleLine
 from awning.stores.context import Payload
-
-PAGE_SIZE = 50
 
 
 def search_sales(store_id: UUID, filters: Payload) -> Sequence[Sale]:

@@ -8,11 +8,11 @@ from sqlalchemy import select
 
 from awning.database import get_current_time
 from awning.extensions import db, socketio
+from awning.limits import PAGE_SIZE
 from awning.live_updates import get_staff_room
 from awning.support.models import MessageKind, SupportMessage, SupportThread, ThreadStatus
 from awning.support.schemas import SupportPageSchema
 
-PAGE_SIZE = 50
 PREVIEW_LENGTH = 120
 
 page_schema = SupportPageSchema()

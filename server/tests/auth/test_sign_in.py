@@ -1,16 +1,16 @@
 import re
-import socket
 from datetime import timedelta
+from email import message_from_bytes
 from uuid import uuid4
 
 import pytest
 import time_machine
-from aiosmtpd.controller import Controller
 
 from awning.auth.models import SignInCode
 from awning.database import get_current_time
 from awning.extensions import db
 from awning.mail import SmtpMailer
+from tests.smtp_server import SmtpServer
 
 
 @pytest.fixture
@@ -37,35 +37,40 @@ def verify_code(client, phone):
 
 
 @pytest.fixture
-def smtp_envelopes(app, monkeypatch):
-    envelopes = []
-
-    class Handler:
-        async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-            envelopes.append(envelope)
-            return "250 OK"
-
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        port = listener.getsockname()[1]
-    controller = Controller(Handler(), hostname="127.0.0.1", port=port)
-    controller.start()
-    mailer = SmtpMailer(f"smtp://127.0.0.1:{port}", "codes@awning.test")
-    monkeypatch.setitem(app.extensions, "mailer", mailer)
-    yield envelopes
-    controller.stop()
+def smtp_server(app, monkeypatch):
+    with SmtpServer() as server:
+        monkeypatch.setitem(app.extensions, "mailer", SmtpMailer(server.url, "codes@awning.test"))
+        yield server
 
 
-def test_mail_goes_to_the_gateway_address_of_the_phone(client, phone, smtp_envelopes):
+def test_mail_goes_to_the_gateway_address_of_the_phone(client, phone, smtp_server):
     client.post("/auth/request-code", json={"phone": phone})
 
-    assert smtp_envelopes[0].rcpt_tos == [f"{phone[1:]}@sms.test"]
+    assert smtp_server.envelopes[0].rcpt_tos == [f"{phone[1:]}@sms.test"]
 
 
-def test_code_received_by_an_smtp_server_signs_in(client, phone, smtp_envelopes, verify_code):
+def test_code_received_by_an_smtp_server_signs_in(client, phone, smtp_server, verify_code):
     client.post("/auth/request-code", json={"phone": phone})
-    code = re.search(rb"(\d{6}) is your", smtp_envelopes[0].content)[1].decode()
 
-    assert verify_code(code).status_code == 200
+    assert verify_code(smtp_server.find_code(phone)).status_code == 200
+
+
+def test_chinese_mail_is_7_bit_text(client, phone, smtp_server):
+    client.post("/auth/request-code", json={"phone": phone, "language": "zh"})
+
+    assert smtp_server.envelopes[0].content.isascii()
+
+
+def test_mail_has_a_date_and_a_message_id(client, phone, smtp_server):
+    client.post("/auth/request-code", json={"phone": phone})
+
+    assert {"Date", "Message-ID"} <= set(message_from_bytes(smtp_server.envelopes[0].content))
+
+
+def test_smtp_failure_without_a_broker_is_reported(client, phone, smtp_server):
+    smtp_server.is_failing = True
+
+    assert client.post("/auth/request-code", json={"phone": phone}).status_code == 503
 
 
 def test_new_phone_becomes_the_owner_of_a_store(request_code, verify_code):
