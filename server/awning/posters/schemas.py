@@ -1,0 +1,48 @@
+from marshmallow import fields, validate
+
+from awning.images.schemas import ImageSchema
+from awning.posters.holidays import HOLIDAY_DATES
+from awning.posters.localization import LANGUAGES
+from awning.posters.scenes import Scene
+from awning.schemas import CamelCaseSchema, CountField, IdSchema, OffsetField, TextField, TimeField
+
+MAX_HEADLINE_LENGTH = 80
+
+
+class LanguageSchema(CamelCaseSchema):
+    language = fields.String(load_default="en", validate=validate.OneOf(LANGUAGES))
+
+
+class PosterRequestSchema(LanguageSchema):
+    scene = fields.Enum(Scene, by_value=True, required=True)
+    variation = CountField(load_default=0)
+    product_id = fields.UUID(load_default=None)
+    promotion_id = fields.UUID(load_default=None)
+    holiday = fields.String(load_default=None, validate=validate.OneOf(list(HOLIDAY_DATES)))
+    headline = TextField(max_length=MAX_HEADLINE_LENGTH, load_default="")
+
+
+class PosterSchema(IdSchema):
+    scene = fields.Enum(Scene, by_value=True, required=True)
+    image = fields.Nested(ImageSchema, required=True)
+    image_url = fields.String(required=True)
+    headline = fields.String(required=True)
+    copy = fields.String(required=True)
+    promo_id = fields.UUID(required=True, allow_none=True)
+    has_missing_characters = fields.Boolean(required=True)
+    is_saved = fields.Boolean(required=True)
+    created_at = TimeField(required=True)
+
+
+class PosterQuerySchema(CamelCaseSchema):
+    offset = OffsetField()
+
+
+class ScenePreviewSchema(CamelCaseSchema):
+    scene = fields.Enum(Scene, by_value=True, required=True)
+    preview_uri = fields.String(required=True)
+
+
+class HolidaySchema(CamelCaseSchema):
+    key = fields.String(required=True)
+    day = fields.Date(required=True)
