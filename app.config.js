@@ -4,6 +4,7 @@ const FONT_FILES = ["400Regular", "500Medium", "600SemiBold", "700Bold"].map((na
   weight: parseInt(name, 10),
 }));
 const CAMERA_PERMISSION = "Awning uses the camera to scan barcodes and photograph delivery notes.";
+const PHOTOS_PERMISSION = "Awning uses the photos you choose for products, deliveries and help.";
 
 module.exports = {
   name: "Awning",
@@ -46,8 +47,16 @@ module.exports = {
       "expo-image-picker",
       {
         cameraPermission: CAMERA_PERMISSION,
-        photosPermission: "Awning uses the photos you choose for products, deliveries and help.",
+        photosPermission: PHOTOS_PERMISSION,
         microphonePermission: false,
+      },
+    ],
+    [
+      "expo-media-library",
+      {
+        photosPermission: PHOTOS_PERMISSION,
+        savePhotosPermission: "Awning adds the posters you download to your photos.",
+        granularPermissions: [],
       },
     ],
     [

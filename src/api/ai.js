@@ -1,4 +1,8 @@
 /** Binds the `ai` service to the endpoints that implement it. */
 export function createAiService(api) {
-  return { recogniseNote: api.intakes.recogniseNote };
+  return {
+    plan: api.plans.generatePromotionPlan,
+    poster: api.posters.generatePoster,
+    recogniseNote: api.intakes.recogniseNote,
+  };
 }
