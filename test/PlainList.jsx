@@ -11,6 +11,7 @@ export default function PlainList({
 }) {
   useImperativeHandle(ref, () => ({
     computeVisibleIndices: () => ({ startIndex: 0, endIndex: data.length }),
+    getLayout() {},
     scrollToIndex() {},
     scrollToEnd() {},
     scrollToOffset() {},

@@ -6,7 +6,7 @@ import { projectOperations } from "../../src/sync/projections";
 import { createFakeSignIn } from "./signIn";
 import { createFakeSupport } from "./support";
 
-export const NEW_STORE = {
+const NEW_STORE = {
   isSetUp: false,
   firstSaleAt: null,
   name: "",

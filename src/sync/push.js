@@ -27,12 +27,13 @@ async function pushBatch(api, body, authorToken, currentToken) {
   return api.sync.pushOperations(body, currentToken);
 }
 
-function splitIntoBatches(operations) {
+/** Lazy, because measuring a long backlog is wasted while its first batch cannot be sent. */
+function* splitIntoBatches(operations) {
   const runs = [];
   for (const operation of operations) {
     const run = runs.at(-1);
     if (run?.[0].staffId === operation.staffId && run.length < MAX_BATCH_COUNT) run.push(operation);
     else runs.push([operation]);
   }
-  return runs.flatMap((run) => splitByJsonLength(run, MAX_BATCH_LENGTH));
+  for (const run of runs) yield* splitByJsonLength(run, MAX_BATCH_LENGTH);
 }

@@ -6,7 +6,7 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
   photo: { position: "absolute", inset: 0 },
   method: {
     flex: 1,
-    minHeight: 64,
+    minHeight: 58,
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xs,

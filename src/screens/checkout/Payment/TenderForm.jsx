@@ -50,6 +50,7 @@ export default function TenderForm({ cart, totals }) {
     return t("payment.takePart", { amount: formatMoney(tender.amount) });
   }
 
+  const AmountLayout = isShort ? Row : Stack;
   const footer = (
     <Row>
       <Button
@@ -71,7 +72,7 @@ export default function TenderForm({ cart, totals }) {
   return (
     <Screen footer={footer}>
       <ScrollBody>
-        <Stack gap="none" align="center">
+        <AmountLayout gap={isShort ? "sm" : "none"} align="center" justify="center">
           <AppText variant="caption" color="secondary">
             {t(cart.tenders.length > 0 ? "payment.stillDueOf" : "payment.amountDue", {
               total: formatMoney(totals.total),
@@ -80,7 +81,7 @@ export default function TenderForm({ cart, totals }) {
           <AppText variant={isShort ? "headline" : "display"} isNumeric>
             {formatMoney(dueAmount)}
           </AppText>
-        </Stack>
+        </AmountLayout>
         <PaymentAdjustments cart={cart} totals={totals} />
         {totals.remainingAmount > 0 && (
           <>

@@ -31,9 +31,10 @@ export default function CartLines({ cart, totals }) {
 
   useEffect(() => {
     const list = listRef.current;
+    if (!list.getLayout(lastLineIndex)) return;
     const { startIndex, endIndex } = list.computeVisibleIndices();
     const isInView = lastLineIndex >= startIndex && lastLineIndex < endIndex;
-    if (lastLineIndex === -1 || endIndex <= 0 || isInView) return;
+    if (endIndex <= 0 || isInView) return;
     list.scrollToIndex({ index: lastLineIndex, viewPosition: 0.5 });
   }, [lastLineIndex]);
 

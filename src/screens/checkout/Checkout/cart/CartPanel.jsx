@@ -55,15 +55,19 @@ function CartContents({ cart, totals }) {
           <Banner tone="info" icon="search-outline" message={t("checkout.lookingUp")} />
         )}
       </Stack>
-      {cart.lines.length > 0 ? (
+      <Stack isFlexible gap="none">
+        {/* The list stays mounted, so that the first scan of a sale only adds a row. */}
         <CartLines cart={cart} totals={totals} />
-      ) : (
-        <EmptyState
-          icon="barcode-outline"
-          title={t(hasProducts ? "checkout.emptyTitle" : "checkout.firstProductTitle")}
-          message={t(hasProducts ? "checkout.emptyMessage" : "checkout.firstProductMessage")}
-        />
-      )}
+        {cart.lines.length === 0 && (
+          <Stack style={styles.emptyOverlay}>
+            <EmptyState
+              icon="barcode-outline"
+              title={t(hasProducts ? "checkout.emptyTitle" : "checkout.firstProductTitle")}
+              message={t(hasProducts ? "checkout.emptyMessage" : "checkout.firstProductMessage")}
+            />
+          </Stack>
+        )}
+      </Stack>
     </>
   );
 }

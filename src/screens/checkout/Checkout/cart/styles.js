@@ -2,6 +2,7 @@ import { createStyles } from "../../../../theme";
 
 export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
   top: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  emptyOverlay: { position: "absolute", inset: 0 },
   line: { padding: spacing.md, backgroundColor: colors.card },
   latestLine: { backgroundColor: colors.brandTint },
   lineDetails: {
