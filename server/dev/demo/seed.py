@@ -8,17 +8,17 @@ import click
 from sqlalchemy import select
 
 from awning.auth.models import User
-from awning.auth.service import Session
 from awning.extensions import db
 from awning.revisions import write_transaction
 from awning.stores.models import Role
 from dev.accounts import create_owner, create_staff_member, run_operation
+from dev.demo.expenses import seed_expenses
 from dev.demo.members import seed_members
 from dev.demo.products import seed_catalog, seed_products
 from dev.demo.promotions import seed_promotions
 from dev.demo.sales import SaleGenerator, build_opening_count
+from dev.demo.shifts import ShiftRecorder
 from dev.demo.stock import seed_stock_history
-from dev.payloads import Json, build_refund
 
 OWNER_PHONE = "+12025550101"
 CASHIER_PHONE = "+12025550102"
@@ -26,7 +26,6 @@ CLERK_PHONE = "+12025550103"
 EMPTY_STORE_PHONE = "+12025550104"
 TIME_ZONE = ZoneInfo("America/New_York")
 HISTORY_DAYS = 90
-SALES_PER_REFUND = 45
 
 
 def seed_demo_data() -> None:
@@ -62,17 +61,7 @@ def seed_demo_data() -> None:
         sales = generator.generate_sales(first_day, HISTORY_DAYS + 1)
         opening_count = build_opening_count(products, [sale for _, sale in sales], random)
         run_operation(owner, "stock.count", opening_count, first_day)
-        _record_sales([owner, cashier], sales)
+        ShiftRecorder(owner, random).record_sales(sales[::2])
+        ShiftRecorder(cashier, random).record_sales(sales[1::2])
+        seed_expenses(owner.store_id, first_day.date(), HISTORY_DAYS + 1)
         seed_stock_history(owner, products, today)
-
-
-def _record_sales(sellers: list[Session], sales: list[tuple[datetime, Json]]) -> None:
-    for index, (sold_at, sale) in enumerate(sales):
-        sequence_number, seller_index = divmod(index, len(sellers))
-        seller = sellers[seller_index]
-        sale["number"] = f"{seller.register_number:02d}-{sequence_number + 1:06d}"
-        run_operation(seller, "sale.create", sale, sold_at)
-        if index % SALES_PER_REFUND == 0:
-            line = sale["lines"][0]
-            refund = build_refund(sale, line["qty"], line["netAmount"], reason="changedMind")
-            run_operation(seller, "refund.create", refund, sold_at + timedelta(minutes=5))
