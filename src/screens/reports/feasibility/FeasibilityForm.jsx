@@ -49,7 +49,13 @@ export default function FeasibilityForm() {
     <Row gap="md" align="flex-start">
       {names.map((name) => (
         <Stack key={name} isFlexible>
-          <Field form={form} name={name} inputMode="decimal" label={t(`feasibility.${name}`)} />
+          <Field
+            form={form}
+            name={name}
+            inputMode="decimal"
+            label={t(`feasibility.${name}`)}
+            onSubmitEditing={() => form.submitForm()}
+          />
         </Stack>
       ))}
     </Row>
