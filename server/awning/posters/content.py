@@ -79,16 +79,18 @@ def build_content(localizer: Localizer, options: PosterOptions, subject: Subject
 
     promotion = subject.promotion
     offer = localizer.describe_offer(promotion) if promotion else NO_OFFER
-    headline = options.headline or shorten_name(_get_subject_name(scene, subject))
-    user_texts = [store.name, headline, *(product.name for product in subject.products)]
+    subject_name = _get_subject_name(scene, subject)
+    headline = remove_missing_characters(options.headline) or _prepare_name(subject_name)
+    product_names = [product.name for product in subject.products]
+    user_texts = [store.name, options.headline or subject_name, *product_names]
     return PosterContent(
         scene=scene,
         design=_pick_item(designs, options.variation),
         palette=PALETTES[_pick_item(theme.palettes, style_index)],
         motifs=theme.motifs,
-        store_name=remove_missing_characters(shorten_name(store.name)) or messages["unnamed_store"],
+        store_name=_prepare_name(store.name) or messages["unnamed_store"],
         kicker=_pick_item(kickers, style_index),
-        headline=remove_missing_characters(headline) or _pick_item(copy["headlines"], style_index),
+        headline=headline or _pick_item(copy["headlines"], style_index),
         message=_pick_item(copy["messages"], style_index),
         offer=offer,
         terms=" · ".join(filter(None, [offer.condition, _describe_scope(localizer, subject)])),
@@ -121,6 +123,10 @@ def _describe_product(product: ProductCard) -> str:
 
 def _pick_item(items: Sequence[str], index: int) -> str:
     return items[index % len(items)]
+
+
+def _prepare_name(name: str) -> str:
+    return shorten_name(remove_missing_characters(name))
 
 
 def _has_missing_characters(text: str) -> bool:

@@ -145,6 +145,12 @@ def test_characters_without_a_glyph_are_dropped_and_reported(owner, headline, ex
     assert (poster["headline"], poster["hasMissingCharacters"]) == expected
 
 
+def test_long_name_without_any_glyph_gets_a_default_headline(owner):
+    owner.create_product(name="ก" * 200)
+
+    assert generate_poster(owner)["headline"] == "Your kind of shop"
+
+
 @pytest.mark.parametrize(
     ("niche", "expected"), [("bakery", "Follow your nose"), ("pets", "Tails will wag")]
 )
