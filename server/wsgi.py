@@ -29,7 +29,7 @@ celery_app = app.extensions["celery"]
 
 with app.app_context():
     warn_if_catalog_is_empty()
-    # gunicorn and Celery fork their workers after this import, and they must not share a connection.
+    # gunicorn and Celery fork after this import, and their workers must not share a connection.
     db.engine.dispose()
 
 

@@ -9,9 +9,9 @@ from typing import Any
 from awning.errors import ApiError
 from awning.imports.cells import Cell, CellError, clean_text
 from awning.imports.numbers import infer_decimal_separator, parse_number
-from awning.imports.spreadsheets import read_spreadsheet
+from awning.imports.spreadsheets import check_column_count, read_spreadsheet
 from awning.imports.tables import NumberedRow, Table, TitlePatterns
-from awning.limits import MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS
+from awning.limits import MAX_IMPORT_ROWS
 
 Parser = Callable[[Cell], Any]
 
@@ -140,12 +140,6 @@ def _build_row_limit_error() -> ApiError:
     return ApiError(413, "too_many_rows", message, {"maxRows": MAX_IMPORT_ROWS})
 
 
-def _check_column_count(cells: Sequence[Cell]) -> None:
-    if len(cells) > MAX_IMPORT_COLUMNS:
-        message = f"column count exceeds max_columns={MAX_IMPORT_COLUMNS}"
-        raise ApiError(413, "too_many_columns", message, {"maxColumns": MAX_IMPORT_COLUMNS})
-
-
 def _is_total_row(cells: Sequence[Cell]) -> bool:
     letters = "".join(filter(str.isalpha, "".join(map(str, cells))))
     return letters.casefold() in TOTAL_LABELS
@@ -153,11 +147,11 @@ def _is_total_row(cells: Sequence[Cell]) -> bool:
 
 def _clean_rows(table: Table, titles: list[str]) -> Iterator[NumberedRow]:
     """Pad each row to the header's width, and drop empty rows and repeats of the header."""
-    _check_column_count(titles)
+    check_column_count(len(titles))
     for row_number, raw_cells in table.rows:
         if row_number > LAST_SPREADSHEET_ROW:
             raise _build_row_limit_error()
-        _check_column_count(raw_cells)
+        check_column_count(len(raw_cells))
         cells = [clean_text(cell) if cell and isinstance(cell, str) else cell for cell in raw_cells]
         if any(cells) and cells != titles:
             yield row_number, cells + [""] * (len(titles) - len(cells))

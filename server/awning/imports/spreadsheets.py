@@ -17,8 +17,15 @@ from openpyxl.cell import WriteOnlyCell
 
 from awning.errors import ApiError
 from awning.imports.cells import Cell, clean_text, create_number
-from awning.imports.tables import Table, TitlePatterns, find_table, rate_table, read_delimited_table
-from awning.limits import MAX_IMPORT_BYTES
+from awning.imports.tables import (
+    DELIMITERS,
+    Table,
+    TitlePatterns,
+    find_table,
+    rate_table,
+    read_delimited_table,
+)
+from awning.limits import MAX_IMPORT_BYTES, MAX_IMPORT_COLUMNS
 
 MIME_TYPES = {
     "csv": "text/csv",
@@ -45,6 +52,12 @@ def write_spreadsheet(file_format: str, rows: Iterable[Sequence[Cell | None]]) -
     return _write_workbook(rows) if file_format == "xlsx" else _write_csv(rows)
 
 
+def check_column_count(column_count: int) -> None:
+    if column_count > MAX_IMPORT_COLUMNS:
+        message = f"column count exceeds max_columns={MAX_IMPORT_COLUMNS}"
+        raise ApiError(413, "too_many_columns", message, {"maxColumns": MAX_IMPORT_COLUMNS})
+
+
 def _check_size(byte_count: int, max_bytes: int) -> None:
     if byte_count > max_bytes:
         message = f"byte_count={byte_count} exceeds max_bytes={max_bytes}"
@@ -57,9 +70,17 @@ def _read_csv(content: bytes, patterns: TitlePatterns) -> Table:
     except UnicodeDecodeError as error:
         message = f"file is not UTF-8 at byte offset={error.start}; save it as CSV UTF-8"
         raise ApiError(422, "file_not_utf8", message) from None
-    table = read_delimited_table(StringIO(text, newline=""), patterns)
+    table = read_delimited_table(_read_lines(text), patterns)
     rows = ((number, list(map(_unescape_formula, cells))) for number, cells in table.rows)
     return replace(table, rows=rows)
+
+
+def _read_lines(text: str) -> Iterator[str]:
+    """`csv` builds a whole row before its cells can be counted, so check a huge line first."""
+    for line in StringIO(text, newline=""):
+        if len(line) > csv.field_size_limit():
+            check_column_count(max(map(line.count, DELIMITERS)))
+        yield line
 
 
 def _unescape_formula(cell: Cell) -> str:
