@@ -1,5 +1,4 @@
-import { sha256 } from "@noble/hashes/sha2";
-import { bytesToHex } from "@noble/hashes/utils";
+import { sha256 } from "js-sha256";
 import { v4 as generateId } from "uuid";
 
 import { AppError } from "../domain/errors";
@@ -11,7 +10,7 @@ const FIRST_DELAY_MS = 30_000;
 
 // No hash protects so few digits from a search. The keystore and the delay do; the hash only
 // keeps a PIN that is also used elsewhere from being read directly.
-const hashPin = (salt, pin) => bytesToHex(sha256(`${salt}:${pin}`));
+const hashPin = (salt, pin) => sha256(`${salt}:${pin}`);
 const getPinKey = (staffId) => `pin.${staffId}`;
 
 /** The PINs of the staff members who have signed in on this device. They never leave it. */

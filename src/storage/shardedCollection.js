@@ -1,6 +1,10 @@
+import { memoizeByRecord } from "../domain/memoize";
+
 // Lengths are JSON characters. Android reads about 2 MB a row, and a character is up to 3 bytes.
 const MAX_SHARD_LENGTH = 256 * 1024;
 const SPLIT_SHARD_LENGTH = 128 * 1024;
+
+const getJsonLength = memoizeByRecord((record) => JSON.stringify(record).length);
 
 /**
  * Loads a collection that is stored as `<name>/<index>` shards. A record stays in the shard that
@@ -65,7 +69,7 @@ export function splitByJsonLength(items, maxLength) {
   const parts = [[]];
   let partLength = 0;
   for (const item of items) {
-    const length = JSON.stringify(item).length;
+    const length = getJsonLength(item);
     if (partLength > 0 && partLength + length > maxLength) {
       parts.push([]);
       partLength = 0;

@@ -4,15 +4,16 @@ const MAX_BATCH_COUNT = 200;
 // JSON characters. At up to 3 bytes each, this stays below the server's 5 MB body limit.
 const MAX_BATCH_LENGTH = 1_500_000;
 
-/** Pushes `operations` in order and returns a map from operation id to the server's result. */
-export async function pushOperations({ api, getToken, cursor, operations }) {
-  const results = new Map();
-  for (const batch of splitIntoBatches(operations)) {
+/**
+ * Pushes `operations` in order and adds the server's answers to `results`, a map by operation id.
+ * Answered ones are skipped, so a long backlog gets through a connection that keeps dropping.
+ */
+export async function pushOperations({ api, getToken, cursor, operations, results }) {
+  for (const batch of splitIntoBatches(operations.filter(({ id }) => !results.has(id)))) {
     const body = { cursor, operations: batch.map(({ isReplay, ...operation }) => operation) };
     const response = await pushBatch(api, body, await getToken(batch[0].staffId), await getToken());
     for (const result of response.results) results.set(result.id, result);
   }
-  return results;
 }
 
 /** The current staff member's token stands in for an author's missing or revoked one. */

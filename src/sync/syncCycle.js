@@ -8,7 +8,7 @@ export function sortOperations(operations) {
 
 /**
  * Runs one exchange with the server. `commit(buildWrite)` writes the result of `buildWrite` to
- * `localCopy` inside the storage queue.
+ * `localCopy` inside the storage queue. `results` keeps push answers between failed cycles.
  */
 export async function runSyncCycle(context) {
   try {
@@ -16,6 +16,7 @@ export async function runSyncCycle(context) {
     await exchangeChanges(context);
   } catch (error) {
     if (error.code !== "epoch_changed") throw error;
+    context.results.clear();
     await context.commit(() => prepareReplay(context.localCopy));
     await exchangeChanges(context);
   }
@@ -37,10 +38,10 @@ async function downloadStore({ api, getToken, clock, localCopy, commit, onProgre
 }
 
 /** Pushes the outbox, pulls to the last page, and saves both outcomes in one write. */
-async function exchangeChanges({ api, getToken, clock, localCopy, commit }) {
+async function exchangeChanges({ api, getToken, clock, localCopy, commit, results }) {
   const { collections, metadata } = localCopy.state;
   const operations = sortOperations(collections.outbox.values());
-  const results = await pushOperations({ api, getToken, cursor: metadata.cursor, operations });
+  await pushOperations({ api, getToken, cursor: metadata.cursor, operations, results });
 
   // An empty cursor asks for everything, so whatever the server does not send is gone.
   const changes = metadata.cursor === "" ? listRemovals(collections) : {};
@@ -65,6 +66,7 @@ async function exchangeChanges({ api, getToken, clock, localCopy, commit }) {
     metadata: pageMetadata,
     values: await prepareAcknowledgement(localCopy, acceptedOperations, changes.members),
   }));
+  results.clear();
 }
 
 /** Keeps accepted operations for a replay, except those that hold a deleted member's details. */

@@ -27,6 +27,7 @@ export async function createSyncEngine({
   const localCopy = await loadLocalCopy(storage);
   const { state } = localCopy;
   const scheduler = createScheduler(runCycle);
+  const results = new Map();
   let records = null;
   let isStopped = false;
 
@@ -68,7 +69,7 @@ export async function createSyncEngine({
     const onProgress = (downloadProgress) => onStatus({ downloadProgress });
     onStatus({ isSyncing: true });
     try {
-      await runSyncCycle({ api, getToken, clock, localCopy, commit, onProgress });
+      await runSyncCycle({ api, getToken, clock, localCopy, commit, results, onProgress });
       onStatus({ isSyncing: false, error: null });
       return true;
     } catch (error) {

@@ -59,6 +59,19 @@ test("keeps a pushed operation until the following pull succeeds", async () => {
   expect([getStock(device.register), getOutbox(device.register).length]).toEqual([9, 1]);
 });
 
+test("does not push an answered operation again after a failed pull", async () => {
+  const device = await openOfflineDevice();
+  await queueSale(device.register);
+  await device.register.engine.requestSync();
+  jest.spyOn(device.services.api.sync, "pullChanges").mockRejectedValueOnce(networkError);
+  const push = jest.spyOn(device.services.api.sync, "pushOperations");
+
+  await reconnect(device);
+  await reconnect(device);
+
+  expect([push.mock.calls.length, getOutbox(device.register)]).toEqual([1, []]);
+});
+
 describe("an invalid member edit queued ahead of three sales", () => {
   async function syncBacklog() {
     const device = await openOfflineDevice();

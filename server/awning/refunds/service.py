@@ -21,6 +21,7 @@ from awning.shifts.ledger import get_or_open_shift, record_cash
 from awning.shifts.models import CashKind, Shift
 from awning.stores.context import OperationContext, Payload
 from awning.stores.flags import create_flag
+from awning.stores.restores import is_replay
 
 # The register hands these over itself, before the server hears of the refund.
 OFFLINE_METHODS = (PaymentMethod.CASH, PaymentMethod.CARD)
@@ -67,9 +68,8 @@ def _build_refund(context: OperationContext, payload: Payload, shift: Shift) -> 
 
 
 def _reject_or_flag_conflict(context: OperationContext, refund: Refund, sale: Sale) -> None:
-    is_paid_out = not context.is_direct and all(
-        payment.method in OFFLINE_METHODS for payment in refund.payments
-    )
+    is_offline_tender = all(payment.method in OFFLINE_METHODS for payment in refund.payments)
+    is_paid_out = (is_offline_tender and not context.is_direct) or is_replay(context)
     # Two offline registers that return different units may each round a minor unit differently.
     conflict = find_refund_conflict(refund, sale, tolerance=1 if is_paid_out else 0)
     if conflict and not is_paid_out:

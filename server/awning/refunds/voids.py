@@ -17,6 +17,7 @@ from awning.sales.models import Payment, Sale
 from awning.shifts.ledger import get_or_open_shift, record_cash
 from awning.shifts.models import CashKind
 from awning.stores.context import OperationContext, Payload
+from awning.stores.restores import is_replay
 
 VOID_WINDOW = timedelta(days=30)
 
@@ -24,6 +25,8 @@ VOID_WINDOW = timedelta(days=30)
 def void_refund(context: OperationContext, payload: Payload) -> None:
     """Reverse the refund's stock, points and balance moves, and collect its money again."""
     refund = get_record(Refund, context.store_id, payload["id"])
+    if refund.status == RefundStatus.VOIDED and is_replay(context):
+        return
     _check_voidable(refund)
     sale = get_record(Sale, context.store_id, refund.sale_id)
     member = find_active_member(context.store_id, sale.member_id)
@@ -61,7 +64,8 @@ def _take_back_balance(
     context: OperationContext, member: Member | None, payment: RefundPayment
 ) -> None:
     amount, bonus = payment.amount, payment.bonus_amount
-    if member is None or member.paid_balance < amount - bonus or member.bonus_balance < bonus:
+    is_covered = member and member.paid_balance >= amount - bonus and member.bonus_balance >= bonus
+    if member is None or not (is_covered or is_replay(context)):
         raise ApiError(409, "refunded_balance_spent", f"balance no longer covers amount={amount}")
     record_balance(
         context, member, BalanceKind.VOID, payment.refund_id, amount=-amount, bonus_amount=-bonus

@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from awning.errors import TRANSIENT_DATABASE_ERRORS, ApiError
 from awning.extensions import db
-from awning.records import get_record
+from awning.records import get_record, select_by_ids
 from awning.revisions import write_transaction
 from awning.stores.context import Actor
 from awning.stores.flags import create_flag
@@ -18,7 +18,23 @@ from awning.sync.models import OperationResult, Outcome
 from awning.sync.preparation import Operation, build_context, prepare_operation
 from awning.sync.schemas import OperationSchema
 
+SELECT_RESULTS = select_by_ids(OperationResult)
 INSERT_RESULT = insert(OperationResult).on_conflict_do_nothing().returning(OperationResult.id)
+
+
+def apply_operations(sender: Actor, operations: list[Operation]) -> list[OperationResult]:
+    """Apply `operations` in order. One query answers for those of a repeated batch."""
+    parameters = {"store_id": sender.store_id, "ids": [operation["id"] for operation in operations]}
+    stored_results = db.session.scalars(SELECT_RESULTS, parameters).all() if operations[1:] else []
+    for result in stored_results:
+        db.session.expunge(result)
+    results_by_id = {result.id: result for result in stored_results}
+    return [
+        _compare_payloads(results_by_id[operation["id"]], _hash_payload(operation))
+        if operation["id"] in results_by_id
+        else apply_operation(sender, operation)
+        for operation in operations
+    ]
 
 
 def apply_direct_operation(sender: Actor, type_name: str, operation: Operation) -> None:
@@ -58,12 +74,16 @@ def _is_duplicate_id_error(error: Exception) -> bool:
     return isinstance(cause, UniqueViolation) and str(cause.diag.constraint_name).startswith("pk_")
 
 
-def _build_result(sender: Actor, operation: Operation, outcome: Outcome) -> OperationResult:
+def _hash_payload(operation: Operation) -> str:
     content = json.dumps([operation["type"], operation["payload"]], sort_keys=True)
+    return hashlib.sha256(content.encode()).hexdigest()
+
+
+def _build_result(sender: Actor, operation: Operation, outcome: Outcome) -> OperationResult:
     return OperationResult(
         store_id=sender.store_id,
         id=operation["id"],
-        payload_hash=hashlib.sha256(content.encode()).hexdigest(),
+        payload_hash=_hash_payload(operation),
         outcome=outcome,
     )
 
@@ -78,8 +98,12 @@ def _insert_result(result: OperationResult) -> OperationResult | None:
     if inserted_id:
         return None
     earlier_result = get_record(OperationResult, result.store_id, result.id)
-    if earlier_result.payload_hash == result.payload_hash:
-        return earlier_result
+    return _compare_payloads(earlier_result, result.payload_hash)
+
+
+def _compare_payloads(result: OperationResult, payload_hash: str) -> OperationResult:
+    if result.payload_hash == payload_hash:
+        return result
     error = ApiError(409, "id_in_use", f"operation id={result.id} was used with another payload")
     return OperationResult(id=result.id, outcome=Outcome.REJECTED, error=vars(error))
 

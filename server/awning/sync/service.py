@@ -1,9 +1,9 @@
 from awning.stores.context import Actor
 from awning.stores.restores import is_recovering
-from awning.sync.models import OperationResult
+from awning.sync.models import OperationResult, Outcome
 from awning.sync.preparation import Operation
 from awning.sync.pull import parse_cursor
-from awning.sync.push import apply_operation
+from awning.sync.push import apply_operations
 from awning.sync.recovery import replay_failed_operations
 
 
@@ -12,8 +12,10 @@ def push_operations(
 ) -> list[OperationResult]:
     if cursor:
         parse_cursor(sender.store_id, cursor)
-    may_unblock_others = is_recovering(sender.store_id)
-    results = [apply_operation(sender, operation) for operation in operations]
-    if may_unblock_others:
+    results = apply_operations(sender, operations)
+    # A register replays without a cursor, and only a replay brings back what others wait for.
+    # A newly deferred operation may just have missed the retry that such a replay started.
+    needs_retry = not cursor or any(result.outcome == Outcome.FAILED for result in results)
+    if needs_retry and is_recovering(sender.store_id):
         replay_failed_operations(sender.store_id)
     return results
