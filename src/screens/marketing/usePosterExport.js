@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { shareFile } from "../../hardware/files/shareFile";
 import { useAction } from "../../hooks/useAction";
 import { useNotices, useServices } from "../../hooks/useApp";
-import { saveToPhotos } from "./saveToPhotos";
+import { saveToPhotos } from "../../hardware/files/saveToPhotos";
 
 const PRINT_CSS = `
   @page { size: A4; margin: 0 }

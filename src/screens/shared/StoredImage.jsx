@@ -7,5 +7,5 @@ import { useServices } from "../../hooks/useApp";
 export default function StoredImage({ imageId, alt = "", ...props }) {
   const { api } = useServices();
   const source = useMemo(() => api.images.getImageSource(imageId), [api, imageId]);
-  return <Image source={source} recyclingKey={imageId} alt={alt} {...props} />;
+  return <Image source={source} recyclingKey={imageId} accessibilityLabel={alt} {...props} />;
 }

@@ -10,12 +10,12 @@ import Stack from "../../../components/atoms/Stack/Stack";
 import Banner from "../../../components/molecules/Banner/Banner";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useCollection } from "../../../hooks/useRegister";
-import { describeOffer } from "../../../i18n/promotionText";
+import { describeOffer, describeWindow } from "../../../i18n/promotionText";
 import CopyText from "../CopyText";
 import { useStyles } from "../styles";
 import PlanActions from "./PlanActions";
 import PlanFact from "./PlanFact";
-import { describeEvidence, describeProducts, describeWindow } from "./planText";
+import { describeEvidence, describeProducts } from "./planText";
 
 export default function PlanCard({ plan }) {
   const { promotion, extraSalesPct } = plan;

@@ -1,4 +1,3 @@
-const DAY_OPTIONS = { month: "short", day: "numeric" };
 const MAX_NAMED_PRODUCTS = 3;
 
 export function describeEvidence(t, formatters, { kind, evidence, promotion }) {
@@ -14,12 +13,6 @@ export function describeEvidence(t, formatters, { kind, evidence, promotion }) {
     weekday: formatInstant(promotion.startsAt, { weekday: "long" }),
     month: formatInstant(promotion.startsAt, { month: "long" }),
   });
-}
-
-export function describeWindow({ formatInstant }, { startsAt, endsAt }) {
-  // The window excludes `endsAt`.
-  const days = [startsAt, Date.parse(endsAt) - 1].map((time) => formatInstant(time, DAY_OPTIONS));
-  return [...new Set(days)].join(" – ");
 }
 
 export function describeProducts(t, products, { productIds }) {
