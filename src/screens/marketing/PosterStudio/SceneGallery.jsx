@@ -29,7 +29,9 @@ export default function SceneGallery() {
         id: scene,
         title: t(`posters.scenes.${scene}.title`),
         subtitle: t(`posters.scenes.${scene}.format`),
-        image: uri && <Image source={{ uri }} alt="" contentFit="contain" style={styles.fill} />,
+        image: uri && (
+          <Image source={{ uri }} accessibilityLabel="" contentFit="contain" style={styles.fill} />
+        ),
         onPress: () => navigation.navigate("Poster", { scene }),
       };
     });

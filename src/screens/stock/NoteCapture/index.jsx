@@ -112,7 +112,9 @@ function FileRow({ file, number, isLocked, onRemove }) {
     <ListRow
       icon="document-outline"
       leading={
-        isPdf ? null : <Image source={{ uri: file.uri }} alt="" style={styles.pageThumbnail} />
+        isPdf ? null : (
+          <Image source={{ uri: file.uri }} accessibilityLabel="" style={styles.pageThumbnail} />
+        )
       }
       title={name}
       trailing={

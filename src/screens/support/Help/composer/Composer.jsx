@@ -60,7 +60,11 @@ export default function Composer() {
               label={t("support.photo")}
               onRemove={() => changeDraft({ draftPhoto: null })}
             >
-              <Image source={getPhotoUri(draftPhoto)} alt="" style={styles.thumbnail} />
+              <Image
+                source={getPhotoUri(draftPhoto)}
+                accessibilityLabel=""
+                style={styles.thumbnail}
+              />
             </DraftAttachment>
           )}
           {draftDetails && (

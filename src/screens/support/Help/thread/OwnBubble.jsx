@@ -63,5 +63,5 @@ export default function OwnBubble({ message }) {
 
 function MessagePhoto({ message, ...props }) {
   if (message.imageId) return <StoredImage imageId={message.imageId} {...props} />;
-  return <Image source={getPhotoUri(message.photo)} alt="" {...props} />;
+  return <Image source={getPhotoUri(message.photo)} accessibilityLabel="" {...props} />;
 }
