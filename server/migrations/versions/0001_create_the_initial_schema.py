@@ -914,6 +914,47 @@ def upgrade() -> None:
         op.f("ix_payments_store_id_sale_id"), "payments", ["store_id", "sale_id"], unique=False
     )
     op.create_table(
+        "posters",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "scene",
+            sa.Enum(
+                "campaign",
+                "holiday",
+                "product_intro",
+                "daily_card",
+                "sale_showcase",
+                "social_page",
+                "social_cover",
+                name="scene",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("image_id", sa.Uuid(), nullable=False),
+        sa.Column("headline", sa.Text(), nullable=False),
+        sa.Column("copy", sa.Text(), nullable=False),
+        sa.Column("promo_id", sa.Uuid(), nullable=True),
+        sa.Column("has_missing_characters", sa.Boolean(), nullable=False),
+        sa.Column("is_saved", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id", "image_id"],
+            ["images.store_id", "images.id"],
+            name=op.f("fk_posters_store_id_image_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_posters_store_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store_id", "id", name=op.f("pk_posters")),
+    )
+    op.create_index(
+        op.f("ix_posters_store_id_image_id"), "posters", ["store_id", "image_id"], unique=False
+    )
+    op.create_table(
         "refunds",
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1240,6 +1281,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_refunds_store_id_sale_id"), table_name="refunds")
     op.drop_index(op.f("ix_refunds_store_id_created_at"), table_name="refunds")
     op.drop_table("refunds")
+    op.drop_index(op.f("ix_posters_store_id_image_id"), table_name="posters")
+    op.drop_table("posters")
     op.drop_index(op.f("ix_payments_store_id_sale_id"), table_name="payments")
     op.drop_table("payments")
     op.drop_index(op.f("ix_barcode_keys_store_id_product_id"), table_name="barcode_keys")
