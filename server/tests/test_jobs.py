@@ -13,7 +13,7 @@ from tests.support.clients import send_photo
 from tests.times import get_past_time
 
 
-def age_rows(register, time_column, days):
+def backdate_rows(register, time_column, days):
     statement = update(time_column.class_).filter_by(store_id=register.store_id)
     with register.app.app_context():
         db.session.execute(statement.values({time_column: get_past_time(days=days)}))
@@ -39,7 +39,7 @@ def test_old_sign_in_code_is_deleted_with_its_phone_number(app, client, phone):
 
 @pytest.mark.parametrize(("expired_days", "expected_count"), [(364, 1), (366, 0)])
 def test_token_is_deleted_a_year_after_it_expires(owner, expired_days, expected_count):
-    age_rows(owner, SessionToken.expires_at, expired_days)
+    backdate_rows(owner, SessionToken.expires_at, expired_days)
 
     delete_expired_tokens()
 
@@ -49,7 +49,7 @@ def test_token_is_deleted_a_year_after_it_expires(owner, expired_days, expected_
 @pytest.mark.parametrize(("age_days", "expected_status"), [(89, 200), (91, 404)])
 def test_unused_image_is_deleted_after_90_days(owner, age_days, expected_status):
     image = SampleStore(owner).image
-    age_rows(owner, StoredImage.created_at, age_days)
+    backdate_rows(owner, StoredImage.created_at, age_days)
 
     delete_unused_images()
 
@@ -64,7 +64,7 @@ def test_images_of_products_intakes_posters_and_messages_are_kept(owner):
         store.poster["image"]["id"],
         send_photo(owner)["imageId"],
     }
-    age_rows(owner, StoredImage.created_at, 91)
+    backdate_rows(owner, StoredImage.created_at, 91)
 
     delete_unused_images()
 

@@ -27,17 +27,17 @@ export function addNetworkFaults(send, { injectFault, isOffline }) {
  * after it; nothing that a dead process awaits ever resolves.
  */
 export function addStorageFaults(storage, { injectFault, isAlive, killProcess }) {
-  async function dieIfKilled(faultName) {
+  async function exitIfKilled(faultName) {
     if (isAlive() && injectFault(faultName, 0.002)) killProcess();
     if (!isAlive()) await new Promise(() => {});
   }
   return {
     ...storage,
     async setMany(entries) {
-      await dieIfKilled("killsBeforeWrite");
+      await exitIfKilled("killsBeforeWrite");
       if (injectFault("failedWrites", 0.02)) throw new Error("injected storage fault");
       await storage.setMany(entries);
-      await dieIfKilled("killsAfterWrite");
+      await exitIfKilled("killsAfterWrite");
     },
   };
 }

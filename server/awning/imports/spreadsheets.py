@@ -22,8 +22,8 @@ from awning.imports.tables import (
     Table,
     TitlePatterns,
     find_table,
-    rate_table,
     read_delimited_table,
+    score_table,
 )
 from awning.limits import MAX_IMPORT_BYTES, MAX_IMPORT_COLUMNS
 
@@ -107,7 +107,7 @@ def _read_workbook(content: bytes, patterns: TitlePatterns) -> Table:
         entries = ZipFile(BytesIO(content)).infolist()
         _check_size(sum(entry.file_size for entry in entries), MAX_UNPACKED_BYTES)
         sheets = load_workbook(BytesIO(content), read_only=True, data_only=True).worksheets
-        return max((find_table(_read_sheet(sheet), patterns) for sheet in sheets), key=rate_table)
+        return max((find_table(_read_sheet(sheet), patterns) for sheet in sheets), key=score_table)
     except WORKBOOK_ERRORS as error:
         raise _build_workbook_error(error) from error
 

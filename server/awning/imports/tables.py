@@ -32,7 +32,7 @@ class Table:
     candidate_columns: dict[str, list[int]]
 
 
-def rate_table(table: Table) -> tuple[int, int]:
+def score_table(table: Table) -> tuple[int, int]:
     return len(table.candidate_columns), sum(map(bool, table.titles))
 
 
@@ -45,18 +45,18 @@ def find_table(rows: Iterable[Sequence[Cell]], patterns: TitlePatterns) -> Table
         titles = [str(cell).strip()[:MAX_TITLE_LENGTH] for cell in cells[:MAX_TITLE_COUNT]]
         data_rows = chain(leading_rows[row_number:], numbered_rows)
         tables.append(Table(titles, data_rows, _match_titles(titles, patterns)))
-    return max(tables, key=rate_table)
+    return max(tables, key=score_table)
 
 
 def read_delimited_table(lines: Iterator[str], patterns: TitlePatterns) -> Table:
     """Stream `lines` with the delimiter that gives the best header."""
     leading_lines = list(islice(lines, HEADER_SEARCH_ROW_COUNT))
 
-    def rate_delimiter(delimiter: str) -> tuple[int, int]:
+    def score_delimiter(delimiter: str) -> tuple[int, int]:
         rows = (line.split(delimiter, MAX_TITLE_COUNT) for line in leading_lines)
-        return rate_table(find_table(rows, patterns))
+        return score_table(find_table(rows, patterns))
 
-    delimiter = max(DELIMITERS, key=rate_delimiter)
+    delimiter = max(DELIMITERS, key=score_delimiter)
     return find_table(_split_lines(chain(leading_lines, lines), delimiter), patterns)
 
 

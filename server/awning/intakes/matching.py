@@ -32,10 +32,10 @@ class Match:
 
 def find_supplier_id(store_id: UUID, heading: str) -> UUID | None:
     """Return the supplier with the longest name that appears in `heading`."""
-    text = _normalise_wording(heading)
+    text = _normalize_wording(heading)
     suppliers = db.session.scalars(select(Supplier).filter_by(store_id=store_id, is_deleted=False))
     for supplier in sorted(suppliers, key=lambda supplier: -len(supplier.name)):
-        name = _normalise_wording(supplier.name)
+        name = _normalize_wording(supplier.name)
         if len(name) <= len(text) and fuzz.partial_ratio(name, text) >= MIN_SUPPLIER_SCORE:
             return supplier.id
     return None
@@ -63,7 +63,7 @@ def match_lines(
 def save_alias(
     context: OperationContext, supplier_id: UUID | None, line: Payload, product: Product
 ) -> None:
-    wording = _normalise_wording(line["note_name"])
+    wording = _normalize_wording(line["note_name"])
     if not wording:
         return
     alias = ProductAlias(
@@ -79,7 +79,7 @@ def save_alias(
     db.session.merge(alias)
 
 
-def _normalise_wording(text: str) -> str:
+def _normalize_wording(text: str) -> str:
     """Keep only letters and digits, because OCR varies in the spaces and marks that it reads."""
     return "".join(filter(str.isalnum, text.casefold()))
 
@@ -100,7 +100,7 @@ def _match_alias(store_id: UUID, supplier_id: UUID | None, line: NoteLine) -> Ma
     """Prefer this supplier's wording. Another supplier's gives an uncertain match."""
     alias = db.session.scalar(
         select(ProductAlias)
-        .filter_by(store_id=store_id, wording=_normalise_wording(line.name))
+        .filter_by(store_id=store_id, wording=_normalize_wording(line.name))
         .order_by(
             ProductAlias.supplier_id.is_distinct_from(supplier_id), ProductAlias.confirmed_at.desc()
         )
@@ -122,4 +122,4 @@ def _match_name(names: dict[UUID, str], line: NoteLine) -> Match:
     if result is None or not line.name:
         return Match()
     name, _score, product_id = result
-    return Match(product_id, is_uncertain=_normalise_wording(name) != _normalise_wording(line.name))
+    return Match(product_id, is_uncertain=_normalize_wording(name) != _normalize_wording(line.name))

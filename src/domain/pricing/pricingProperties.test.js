@@ -7,9 +7,9 @@ import { calculateCartTotals } from "./calculateCartTotals";
 const PRODUCT_IDS = [..."abcde"];
 const RUN_OPTIONS = { seed: 1, numRuns: 500 };
 
-const integerBetween = (min, max) => fc.integer({ min, max });
-const percent = integerBetween(1, 100);
-const price = fc.oneof(fc.constantFrom(100, 999), integerBetween(0, 5000));
+const generateInteger = (min, max) => fc.integer({ min, max });
+const percent = generateInteger(1, 100);
+const price = fc.oneof(fc.constantFrom(100, 999), generateInteger(0, 5000));
 const defineOffer = (type, params) =>
   fc.record({
     type: fc.constant(type),
@@ -21,13 +21,13 @@ const promotion = fc
   .oneof(
     defineOffer("timed_discount", { discountPct: percent }),
     defineOffer("timed_discount", { specialPrice: price }),
-    defineOffer("nth_item", { unitInterval: integerBetween(2, 4), discountPct: percent }),
-    defineOffer("buy_x_get_y", { buyQty: integerBetween(1, 3), freeQty: integerBetween(1, 2) }),
-    defineOffer("multi_buy", { minQty: integerBetween(2, 5), discountPct: percent }),
-    defineOffer("multi_buy", { bundleQty: integerBetween(2, 4), bundlePrice: price }),
+    defineOffer("nth_item", { unitInterval: generateInteger(2, 4), discountPct: percent }),
+    defineOffer("buy_x_get_y", { buyQty: generateInteger(1, 3), freeQty: generateInteger(1, 2) }),
+    defineOffer("multi_buy", { minQty: generateInteger(2, 5), discountPct: percent }),
+    defineOffer("multi_buy", { bundleQty: generateInteger(2, 4), bundlePrice: price }),
     defineOffer("spend_off", {
-      thresholdAmount: integerBetween(1, 9000),
-      discountAmount: integerBetween(1, 3000),
+      thresholdAmount: generateInteger(1, 9000),
+      discountAmount: generateInteger(1, 3000),
       isRepeatable: fc.boolean(),
     }),
   )
@@ -37,7 +37,7 @@ const line = fc
   .record({
     productId: fc.constantFrom(...PRODUCT_IDS),
     unitPrice: price,
-    qty: integerBetween(1, 7),
+    qty: generateInteger(1, 7),
     factor: fc.constantFrom(1, 1, 12),
     weighed: fc.constantFrom(false, false, true),
   })
@@ -50,7 +50,7 @@ const line = fc
 const cart = fc.record({
   lines: fc.array(line, { minLength: 1, maxLength: 25, size: "max" }),
   promotions: fc.array(promotion, { maxLength: 7 }),
-  memberDiscountPct: integerBetween(0, 30),
+  memberDiscountPct: generateInteger(0, 30),
   manualDiscount: fc.option(fc.record({ amount: price })),
   pointsDiscount: price,
   isTaxIncluded: fc.boolean(),

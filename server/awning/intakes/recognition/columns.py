@@ -25,7 +25,7 @@ def is_product_equal(qty: Decimal, cost: Decimal, amount: Decimal) -> bool:
     return abs(qty * cost - amount) < ROUNDING_TOLERANCE
 
 
-def gather_split_figures(rows: list[Row]) -> None:
+def merge_split_figures(rows: list[Row]) -> None:
     """Move an amount that is printed beside the name to the adjacent row that reads "2 @ 1.50"."""
     for index, row in enumerate(rows):
         if len(row.numbers) != 2 or not MULTIPLICATION_PATTERN.fullmatch(row.text):

@@ -9,8 +9,8 @@ from awning.intakes.recognition.columns import (
     MAX_CELL_VALUE,
     Cells,
     Columns,
-    gather_split_figures,
     locate_columns,
+    merge_split_figures,
     read_cells,
 )
 from awning.intakes.recognition.descriptions import (
@@ -19,9 +19,9 @@ from awning.intakes.recognition.descriptions import (
     attach_text_rows,
     describe_items,
 )
+from awning.intakes.recognition.deskewing import deskew_by_header
 from awning.intakes.recognition.figures import Figures, LineFlag, read_figures
 from awning.intakes.recognition.headers import find_header
-from awning.intakes.recognition.levelling import level_by_header
 from awning.intakes.recognition.rows import Row, Word, group_rows
 from awning.intakes.recognition.vocabulary import (
     NOTE_TITLE_PATTERN,
@@ -51,7 +51,7 @@ class Table:
 
 def read_table(words: list[Word]) -> Table:
     """Return a table without lines unless a header or arithmetic shows that it lists goods."""
-    tables = [_read_rows(group_rows(version)) for version in (words, level_by_header(words))]
+    tables = [_read_rows(group_rows(version)) for version in (words, deskew_by_header(words))]
     return max(tables, key=_score_table)
 
 
@@ -61,7 +61,7 @@ def _score_table(table: Table) -> tuple[int, int]:
 
 
 def _read_rows(rows: list[Row]) -> Table:
-    gather_split_figures(rows)
+    merge_split_figures(rows)
     header = find_header(rows)
     body = [row for row in rows[header.body_index :] if not _is_summary_row(row)]
     total_rows = [row for row in rows[header.body_index :] if _is_total_row(row)]

@@ -10,7 +10,7 @@ from awning.intakes.recognition.vocabulary import HEADER_PATTERN, measure_covera
 MAX_CURL_SLOPE = 0.15
 
 
-def level_by_header(words: list[Word]) -> list[Word]:
+def deskew_by_header(words: list[Word]) -> list[Word]:
     candidates = [word for word in words if measure_coverage(HEADER_PATTERN, word.text) == 1]
     candidates.sort(key=lambda word: word.left)
     chains = (_follow_header(candidates[index:]) for index in range(len(candidates)))
