@@ -52,8 +52,6 @@ def mutate_bytes(draw, content):
 
 def combine_fields(generated, valid):
     """Generated ids match no record, so valid fields carry most examples past the lookups."""
-    if not isinstance(generated, dict) or not valid:
-        return st.just(generated)
     merged = {**generated, **valid}
     ids = {name: value for name, value in valid.items() if name.lower().endswith("id")}
     return st.sampled_from([generated, merged, {**valid, **generated, **ids}]) | mutate_json(merged)

@@ -39,7 +39,7 @@ def upload_note(owner, monkeypatch):
 @pytest.fixture
 def overdue_intake(owner, upload_note):
     with pytest.MonkeyPatch.context() as patch:
-        patch.setattr(tasks.recognise_intake, "delay", lambda *_: None)
+        patch.setattr(tasks.recognise_intake, "apply_async", lambda *_, **_options: None)
         intake = upload_note()
     with time_machine.travel(timedelta(seconds=21)):
         return owner.get(f"/intakes/{intake['id']}").json
