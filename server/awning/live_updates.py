@@ -11,8 +11,8 @@ def get_store_room(store_id: UUID) -> str:
     return f"store:{store_id}"
 
 
-def get_staff_room(staff_id: UUID) -> str:
-    return f"staff:{staff_id}"
+def get_session_room(staff_id: UUID, register_id: UUID) -> str:
+    return f"session:{staff_id}:{register_id}"
 
 
 def schedule_pull_hint(store_id: UUID) -> None:

@@ -80,6 +80,15 @@ def sign_out_register(store_id: UUID, register_id: UUID) -> None:
     db.session.commit()
 
 
+def list_signed_in_registers(store_id: UUID, staff_id: UUID) -> set[UUID]:
+    query = (
+        select(SessionToken.register_id)
+        .filter_by(store_id=store_id, staff_id=staff_id, revoked_at=None)
+        .where(SessionToken.expires_at > get_current_time())
+    )
+    return set(db.session.scalars(query))
+
+
 def has_used_register(store_id: UUID, staff_id: UUID, register_id: UUID) -> bool:
     has_token = exists().where(
         SessionToken.store_id == store_id,

@@ -3,10 +3,9 @@
 from uuid import UUID
 
 from awning.database import get_current_time
-from awning.extensions import db, socketio
-from awning.live_updates import get_staff_room
+from awning.extensions import db
 from awning.support.models import Agent, InternalNote, MessageKind, SupportThread, ThreadStatus
-from awning.support.threads import append_message, commit_and_notify, set_status
+from awning.support.threads import append_message, commit_and_notify, emit_thread_event, set_status
 
 
 def send_reply(
@@ -62,7 +61,7 @@ def mark_read(thread: SupportThread, sequence: int) -> None:
 
 
 def announce_typing(thread: SupportThread) -> None:
-    socketio.emit("support_typing", to=get_staff_room(thread.id))
+    emit_thread_event(thread, "support_typing")
 
 
 def _lock_thread(thread: SupportThread) -> None:

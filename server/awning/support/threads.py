@@ -6,10 +6,11 @@ from typing import Any
 
 from sqlalchemy import select
 
+from awning.auth.tokens import list_signed_in_registers
 from awning.database import get_current_time
 from awning.extensions import db, socketio
 from awning.limits import PAGE_SIZE
-from awning.live_updates import get_staff_room
+from awning.live_updates import get_session_room
 from awning.support.models import MessageKind, SupportMessage, SupportThread, ThreadStatus
 from awning.support.schemas import SupportPageSchema
 
@@ -65,5 +66,10 @@ def set_status(thread: SupportThread, status: ThreadStatus) -> None:
 def commit_and_notify(thread: SupportThread, *messages: SupportMessage) -> None:
     """Commit, then send the thread and its new `messages` to the staff member's registers."""
     db.session.commit()
-    body = page_schema.dump(Page(thread, messages))
-    socketio.emit("support_changed", body, to=get_staff_room(thread.id))
+    emit_thread_event(thread, "support_changed", page_schema.dump(Page(thread, messages)))
+
+
+def emit_thread_event(thread: SupportThread, event: str, *arguments: object) -> None:
+    """A socket can outlive its token, so only registers that are still signed in get `event`."""
+    for register_id in list_signed_in_registers(thread.store_id, thread.id):
+        socketio.emit(event, *arguments, to=get_session_room(thread.id, register_id))

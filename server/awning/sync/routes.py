@@ -8,7 +8,7 @@ from awning.auth.access import get_current_actor, require_role
 from awning.auth.tokens import authenticate_token
 from awning.errors import ApiError
 from awning.extensions import socketio
-from awning.live_updates import get_staff_room, get_store_room
+from awning.live_updates import get_session_room, get_store_room
 from awning.stores.context import ALL_ROLES, Payload
 from awning.sync import pull, service
 from awning.sync.schemas import PullPageSchema, PullQuerySchema, PushResultSchema, PushSchema
@@ -43,5 +43,5 @@ def connect_register(auth: object = None) -> bool:
     except ApiError:
         return False
     join_room(get_store_room(actor.store_id))
-    join_room(get_staff_room(actor.staff_id))
+    join_room(get_session_room(actor.staff_id, actor.register_id))
     return True

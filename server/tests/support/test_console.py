@@ -38,6 +38,15 @@ def test_reply_reaches_no_colleague_or_other_store(console, owner, cashier, othe
     assert [socket.get_received() for socket in sockets] == [[], []]
 
 
+def test_reply_does_not_reach_a_signed_out_register(console, owner):
+    socket = connect_socket(owner)
+    owner.post("/auth/sign-out", {})
+
+    console.post_to_thread(owner, "replies", text="Private")
+
+    assert "Private" not in str(socket.get_received())
+
+
 def test_internal_note_stays_in_the_console(console, owner):
     socket = connect_socket(owner)
 
