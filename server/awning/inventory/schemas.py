@@ -11,7 +11,6 @@ from awning.schemas import (
     TimeField,
 )
 
-PAGE_SIZE = 50
 ADJUSTMENT_REASONS = ("expired", "damaged", "lost", "ownUse", "supplierReturn", "found")
 
 

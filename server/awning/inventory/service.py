@@ -7,7 +7,7 @@ from awning.errors import ApiError, build_validation_error
 from awning.extensions import db
 from awning.inventory.ledger import build_move, record_counts, record_moves
 from awning.inventory.models import MoveReason, StockMove
-from awning.inventory.schemas import PAGE_SIZE
+from awning.limits import PAGE_SIZE
 from awning.products.models import Variant
 from awning.products.service import find_variants
 from awning.stores.context import OperationContext, Payload

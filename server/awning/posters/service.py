@@ -6,6 +6,7 @@ from sqlalchemy import delete, select
 from awning.extensions import db
 from awning.images.models import StoredImage
 from awning.images.service import add_image
+from awning.limits import PAGE_SIZE
 from awning.posters.content import PosterOptions, build_content, build_copy
 from awning.posters.holidays import get_next_date, list_upcoming_holidays
 from awning.posters.localization import Localizer
@@ -20,7 +21,6 @@ from awning.reports.periods import get_today
 from awning.stores.context import Payload
 from awning.stores.service import get_store
 
-PAGE_SIZE = 50
 MAX_UNSAVED_POSTERS = 30
 
 

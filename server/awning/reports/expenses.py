@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, Text, and_, case, cast, func, select
 
 from awning.extensions import db
+from awning.limits import PAGE_SIZE
 from awning.records import get_record
 from awning.reports.facts import Query, sum_column
 from awning.reports.models import Expense, ExpenseCategory
@@ -11,7 +12,6 @@ from awning.reports.periods import Period
 from awning.revisions import write_transaction
 from awning.stores.context import Payload
 
-PAGE_SIZE = 50
 # Net profit already bears the fixed cost, and bears stock as cost of goods when it is sold.
 IS_DEDUCTED = and_(~Expense.is_fixed_cost, Expense.category != ExpenseCategory.STOCK)
 

@@ -5,13 +5,13 @@ from collections.abc import Sequence
 from sqlalchemy import RowMapping, select
 
 from awning.extensions import db
+from awning.limits import PAGE_SIZE
 from awning.shifts.ledger import create_shift, get_or_open_shift, record_cash
 from awning.shifts.models import CashKind, Shift
 from awning.shifts.schemas import SHIFTS, CashEntrySchema
 from awning.stores.context import Actor, OperationContext, Payload
 from awning.stores.models import Register, Role
 
-PAGE_SIZE = 50
 # Per register. Older shifts are read from `list_shifts`.
 SYNCED_CLOSED_SHIFT_COUNT = 10
 
