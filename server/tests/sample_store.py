@@ -108,7 +108,9 @@ class SampleStore:
 
     @cached_property
     def flag(self):
-        self.clerk.apply("shift.open", {"openingFloat": 0})
+        author = self._create_staff_member(Role.CASHIER)
+        self.owner.request("PATCH", f"/staff/{author.session.staff_id}", json={"role": "clerk"})
+        author.apply("shift.open", {"openingFloat": 0})
         return self.owner.pull("flags")[0]
 
     @cached_property

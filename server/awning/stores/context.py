@@ -41,7 +41,7 @@ class OperationContext(Actor):
 class OperationType:
     """A change that a register can queue. `handler` runs inside a write transaction.
 
-    An `is_fact` operation records something that has already happened, so a role mismatch is
+    An `is_fact` operation records something that has already happened, so a change of role is
     flagged instead of rejected and a colleague's token may push it.
     """
 

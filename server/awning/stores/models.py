@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import Index, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from awning.database import Base, LastWriteWins, Money, Rate, StoreRecord, get_current_time
 
@@ -65,7 +65,15 @@ class StaffMember(StoreRecord):
     name: Mapped[str] = mapped_column(default="")
     role: Mapped[Role]
     active: Mapped[bool] = mapped_column(default=True)
+    # Outlasts a role change, because an offline register may still hold this member's sales.
+    has_held_sales_role: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    @validates("role")
+    def record_sales_role(self, _name: str, role: Role) -> Role:
+        if role != Role.CLERK:
+            self.has_held_sales_role = True
+        return role
 
 
 class Register(StoreRecord):

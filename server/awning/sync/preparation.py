@@ -31,7 +31,9 @@ def prepare_operation(sender: Actor, operation: Operation) -> Callable[[], None]
         author = _get_colleague(sender, operation["staff_id"], operation_type)
         is_author_active = author.active
         context = replace(context, staff_id=author.id, role=author.role)
-    if context.is_direct or not operation_type.is_fact:
+    if context.role not in operation_type.roles and not _is_former_seller_fact(
+        context, operation_type
+    ):
         check_role(context.role, operation_type.roles)
     try:
         payload = operation_type.schema.load(operation["payload"])
@@ -54,6 +56,12 @@ def build_context(sender: Actor, operation: Operation) -> OperationContext:
         occurred_at=min(operation["occurred_at"], get_current_time()),
         is_direct=operation["is_direct"],
     )
+
+
+def _is_former_seller_fact(context: OperationContext, operation_type: OperationType) -> bool:
+    if context.is_direct or not operation_type.is_fact:
+        return False
+    return get_record(StaffMember, context.store_id, context.staff_id).has_held_sales_role
 
 
 def _get_colleague(sender: Actor, author_id: UUID, operation_type: OperationType) -> StaffMember:

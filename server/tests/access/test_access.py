@@ -8,7 +8,7 @@ from sqlalchemy import Text, cast, func, select, union_all
 from awning.extensions import db
 from awning.sync.registry import OPERATION_TYPES
 from dev.payloads import build_operation
-from tests.access.operation_table import ALL_STAFF, FACT_TYPES, OPERATION_CASES
+from tests.access.operation_table import ALL_STAFF, OPERATION_CASES
 from tests.access.route_table import ROUTE_CASES, RouteCase, build_path
 from tests.sample_store import SampleStore, fail_recognition
 
@@ -18,7 +18,7 @@ UUID_PATTERN = re.compile(r"\w{8}(?:-\w{4}){3}-\w{12}")
 def build_push_case(type_name, case):
     def build_options(store):
         operation = build_operation(type_name, case.build_payload(store))
-        return {"json": {"operations": [{**operation, "isDirect": type_name in FACT_TYPES}]}}
+        return {"json": {"operations": [operation]}}
 
     return RouteCase(case.roles, build_options, case.other_store_status)
 

@@ -82,10 +82,12 @@ def test_role_without_permission_gets_403(cashier):
     assert cashier.push("store.update", {"name": "Renamed"})["error"]["status"] == 403
 
 
-def test_sale_by_a_former_cashier_is_kept_and_flagged(clerk, product):
-    clerk.sell_product(product)
+def test_sale_by_a_former_cashier_is_kept_and_flagged(owner, cashier, product):
+    owner.request("PATCH", f"/staff/{cashier.session.staff_id}", json={"role": "clerk"})
 
-    assert clerk.list_flag_codes() == ["author_not_permitted"]
+    cashier.sell_product(product)
+
+    assert owner.list_flag_codes() == ["author_not_permitted"]
 
 
 def test_colleague_token_pushes_a_sale_for_its_author(owner, product, colleague_id):

@@ -34,7 +34,7 @@ def straighten_page(image: Array, quads: Array) -> tuple[Array, float]:
 
     points, box_indexes = _sample_ink(image, quads)
     centers = _transform_points(quads.mean(axis=1), matrix)
-    # Levelling each box's own ink first keeps a name from lining up with the next row's numbers.
+    # Deskewing each box's own ink first keeps a name from lining up with the next row's numbers.
     estimate = align_ink(_transform_points(points, matrix), box_indexes, centers, line_height)
     width, height = np.ptp(centers, axis=0) + line_height
     slope_range = 0.4 * line_height / width
