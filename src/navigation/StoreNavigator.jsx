@@ -6,6 +6,7 @@ import { hasPermission } from "../domain/permissions";
 import { useCurrentStaff } from "../hooks/useRegister";
 import { RouteNamesContext } from "../hooks/useRouteNames";
 import DrawerContent from "./DrawerContent";
+import { buildLinking } from "./linking";
 import { STACK_PROPS } from "./navigatorProps";
 import { DRAWER_ICONS, ROUTES, selectRoutes, TAB_ICONS } from "./routes";
 import { useStyles } from "./styles";
@@ -56,18 +57,10 @@ function MainDrawer({ routes }) {
 function buildNavigation(role) {
   const routes = ROUTES.filter((route) => hasPermission(role, route.permission));
   const stackRoutes = routes.filter((route) => !(route.name in TAB_ICONS));
-  const tabs = { screens: buildPaths(selectRoutes(routes, TAB_ICONS)) };
-  const screens = { Main: { screens: { Tabs: tabs } }, ...buildPaths(stackRoutes) };
   return {
     routes,
     routeNames: routes.map((route) => route.name),
     stackRoutes,
-    linking: { prefixes: ["awning://"], config: { initialRouteName: "Main", screens } },
+    linking: buildLinking(selectRoutes(routes, TAB_ICONS), stackRoutes),
   };
-}
-
-/** The route "SaleDetail" opens from `awning://sale-detail`, with its params in the query. */
-function buildPaths(routes) {
-  const getPath = (name) => name.replace(/\B[A-Z]/g, "-$&").toLowerCase();
-  return Object.fromEntries(routes.map(({ name }) => [name, getPath(name)]));
 }

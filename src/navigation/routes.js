@@ -16,8 +16,8 @@ import { marketingRoutes } from "../screens/marketing/routes";
 import { syncRoutes } from "../screens/sync/routes";
 
 /**
- * A route is `{name, component}`, with an optional `permission` and, for a drawer entry, an
- * optional `Badge` component. Its title is the translation `routes.<name>`.
+ * A route is `{name, component}`, optionally with a `permission`, the `requiredParams` of a link
+ * to it, and a drawer entry's `Badge` component. Its title is the translation `routes.<name>`.
  */
 export const ROUTES = [
   ...checkoutRoutes,

@@ -4,6 +4,11 @@ import MembersScreen from "./Members";
 
 export const memberRoutes = [
   { name: "Members", component: MembersScreen, permission: "sell" },
-  { name: "MemberDetail", component: MemberDetailScreen, permission: "sell" },
+  {
+    name: "MemberDetail",
+    component: MemberDetailScreen,
+    permission: "sell",
+    requiredParams: ["memberId"],
+  },
   { name: "LoyaltySettings", component: LoyaltySettingsScreen, permission: "manageStore" },
 ];

@@ -3,5 +3,10 @@ import SalesScreen from "./Sales";
 
 export const saleRoutes = [
   { name: "Sales", component: SalesScreen, permission: "sell" },
-  { name: "SaleDetail", component: SaleDetailScreen, permission: "sell" },
+  {
+    name: "SaleDetail",
+    component: SaleDetailScreen,
+    permission: "sell",
+    requiredParams: ["saleId"],
+  },
 ];

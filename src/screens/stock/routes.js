@@ -16,9 +16,9 @@ const permission = "manageStock";
 export const stockRoutes = [
   { name: "Intakes", component: IntakesScreen, permission },
   { name: "NoteCapture", component: NoteCaptureScreen, permission },
-  { name: "IntakeReview", component: IntakeReviewScreen, permission },
+  { name: "IntakeReview", component: IntakeReviewScreen, permission, requiredParams: ["intakeId"] },
   { name: "IntakeEntry", component: IntakeEntryScreen, permission },
-  { name: "IntakeDetail", component: IntakeDetailScreen, permission },
+  { name: "IntakeDetail", component: IntakeDetailScreen, permission, requiredParams: ["intakeId"] },
   { name: "Suppliers", component: SuppliersScreen, permission },
   { name: "PurchaseLists", component: PurchaseListsScreen, permission },
   { name: "StockAlerts", component: StockAlertsScreen, permission, Badge: AlertBadge },
