@@ -10,8 +10,8 @@ import click
 from celery import Celery
 from celery.beat import EmbeddedService
 from flask_migrate import upgrade
+from werkzeug import run_simple
 
-from awning.extensions import socketio
 from dev.app import create_app
 from dev.databases import create_database_if_missing, create_temporary_database, get_database_url
 from dev.demo.seed import seed_demo_data
@@ -47,7 +47,7 @@ def run_server(host: str, port: int, temporary_database: bool) -> None:
         click.echo(f"Awning API: http://localhost:{port}")
         console_url = f"http://localhost:{port}/console/"
         click.echo(f"Support console: {console_url} ({AGENT_EMAIL}, password {AGENT_PASSWORD})")
-        socketio.run(app, host=host, port=port, allow_unsafe_werkzeug=True)
+        run_simple(host, port, app, threaded=True)
 
 
 run_server()
