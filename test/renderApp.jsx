@@ -1,8 +1,12 @@
+import { setTimeout as wait } from "node:timers/promises";
+
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import App from "../src/App";
 import { createDevice, createServer, signInDevice } from "./device";
+
+const TAB_TIMER_MS = 35;
 
 /**
  * Renders the whole app against a fake server, signed in as `role`, at the deep link `path`.
@@ -24,6 +28,13 @@ export async function renderDevice(device, path = "") {
   render(<App services={device.services} />);
   await act(async () => {});
   await screen.findAllByRole("heading");
+  await waitForTabTransition();
+}
+
+/** The tab navigator sets state after two chained timers: its animation's, then one of 32 ms. */
+async function waitForTabTransition() {
+  await act(() => wait(TAB_TIMER_MS));
+  await act(() => wait(TAB_TIMER_MS));
 }
 
 /** Presses the frontmost control named `name`: a sheet's comes after the screen's. */

@@ -1,6 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 
-import { configure } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { version } from "react-native/package.json";
 
@@ -9,6 +10,7 @@ const [major, minor] = version.split(".").map(Number);
 Object.assign(Platform.constants.reactNativeVersion, { major, minor });
 
 configure({ asyncUtilTimeout: 15_000 });
+notifyManager.setNotifyFunction(act);
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));

@@ -3,12 +3,17 @@ import { test as base, expect } from "@playwright/test";
 import { API_URL } from "./addresses";
 import { createStore } from "./storeClient";
 
+// What Chromium reports for a request, a socket and the scan sound while a test is offline.
+const NETWORK_ERROR_PATTERN = /Failed to load resource|^WebSocket|no supported source/;
+
 /** Points the development entry in `page` at the test server, and collects its errors. */
 async function preparePage(page, errors) {
-  page.on("pageerror", (error) => errors.push(error.stack));
+  function recordError(text) {
+    if (!NETWORK_ERROR_PATTERN.test(text)) errors.push(text);
+  }
+  page.on("pageerror", (error) => recordError(error.stack || error.message));
   page.on("console", (message) => {
-    const isNetworkLog = /Failed to load resource|WebSocket/.test(message.text());
-    if (message.type() === "error" && !isNetworkLog) errors.push(message.text());
+    if (message.type() === "error") recordError(message.text());
   });
   await page.addInitScript((url) => (globalThis.AWNING_API_URL = url), API_URL);
   return page;
