@@ -12,7 +12,6 @@ export default function PlainList({
   useImperativeHandle(ref, () => ({
     computeVisibleIndices: () => ({ startIndex: 0, endIndex: data.length }),
     getLayout() {},
-    scrollToIndex() {},
     scrollToEnd() {},
     scrollToOffset() {},
   }));

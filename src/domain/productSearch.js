@@ -16,6 +16,6 @@ const getSortedEntries = memoizeByRecord((products) =>
 export function searchProducts(products, query, { isArchived = false } = {}) {
   const isMatch = createTextMatcher(query);
   return getSortedEntries(products)
-    .filter((entry) => entry.product.isArchived === isArchived && isMatch(entry.text))
+    .filter((entry) => isMatch(entry.text) && entry.product.isArchived === isArchived)
     .map((entry) => entry.product);
 }

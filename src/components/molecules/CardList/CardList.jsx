@@ -10,6 +10,8 @@ const isRow = (item) => item !== undefined && item.sectionTitle === undefined;
 const getItemKey = (item) => item.id;
 const getItemType = (item) => (isRow(item) ? "row" : "heading");
 const NO_POSITION_ANCHOR = { disabled: true };
+// How far beyond the screen rows are mounted. FlashList's default for a browser is twice this.
+const DRAW_DISTANCE = 250;
 
 /**
  * A recycling list whose rows form a card. Further props go to FlashList.
@@ -41,6 +43,7 @@ export default function CardList({ items, renderRow, ...props }) {
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_POSITION_ANCHOR}

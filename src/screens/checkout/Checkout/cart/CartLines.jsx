@@ -31,11 +31,14 @@ export default function CartLines({ cart, totals }) {
 
   useEffect(() => {
     const list = listRef.current;
-    if (!list.getLayout(lastLineIndex)) return;
+    const layout = list.getLayout(lastLineIndex);
+    if (!layout) return;
     const { startIndex, endIndex } = list.computeVisibleIndices();
     const isInView = lastLineIndex >= startIndex && lastLineIndex < endIndex;
     if (endIndex <= 0 || isInView) return;
-    list.scrollToIndex({ index: lastLineIndex, viewPosition: 0.5 });
+    // `scrollToIndex` would render and measure the list five times.
+    const offset = layout.y - (list.getWindowSize().height - layout.height) / 2;
+    list.scrollToOffset({ offset: Math.max(offset, 0), animated: false });
   }, [lastLineIndex]);
 
   function renderLine(line) {
