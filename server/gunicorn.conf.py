@@ -1,5 +1,6 @@
 """Defaults of the API processes. `docs/deployment.md` has the socket process's options."""
 
+import gc
 import logging
 from typing import Any
 
@@ -18,6 +19,11 @@ class JsonLogger(Logger):
         logging.getLogger().setLevel(self.loglevel)
         self.error_log.handlers.clear()
         self.error_log.propagate = True
+
+
+def when_ready(_server: object) -> None:
+    """Exclude the preloaded modules from every worker's garbage collections."""
+    gc.freeze()
 
 
 wsgi_app = "wsgi:app"

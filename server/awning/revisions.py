@@ -9,7 +9,7 @@ from typing import Any
 from uuid import UUID, uuid4
 
 from marshmallow import Schema
-from sqlalchemy import JSON, BigInteger, Index
+from sqlalchemy import JSON, BigInteger, Index, bindparam, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -43,6 +43,9 @@ class SyncRecord(StoreOwnedModel):
     expires_at: Mapped[datetime | None]
 
 
+LOCK_COUNTER = select(RevisionCounter).filter_by(store_id=bindparam("store_id")).with_for_update()
+
+
 @dataclass(frozen=True)
 class Collection:
     """A kind of record that every register of a store holds. `schema` must not expose cost.
@@ -73,7 +76,7 @@ def write_transaction(store_id: UUID) -> Iterator[None]:
     db.session.expire_all()
     db.session.info["changes"] = {}
     try:
-        counter = db.session.get_one(RevisionCounter, store_id, with_for_update=True)
+        counter = db.session.scalars(LOCK_COUNTER, {"store_id": store_id}).one()
         yield
         db.session.flush()
         _write_sync_records(counter, db.session.info["changes"])

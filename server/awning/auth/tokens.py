@@ -5,7 +5,7 @@ import secrets
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select, update
+from sqlalchemy import ColumnElement, bindparam, exists, select, update
 
 from awning.auth.models import SessionToken
 from awning.database import get_current_time
@@ -19,6 +19,15 @@ from awning.stores.models import Register, StaffMember
 TOKEN_LIFETIME = timedelta(days=90)
 FRESH_TOKEN_AGE = timedelta(minutes=5)
 RENEWAL_INTERVAL = timedelta(days=1)
+
+SELECT_VALID_TOKEN = select(SessionToken, StaffMember.role).where(
+    SessionToken.token_hash == bindparam("token_hash"),
+    SessionToken.revoked_at.is_(None),
+    SessionToken.expires_at > bindparam("now"),
+    StaffMember.store_id == SessionToken.store_id,
+    StaffMember.id == SessionToken.staff_id,
+    StaffMember.active,
+)
 
 
 def issue_token(staff_member: StaffMember, register_id: UUID) -> str:
@@ -37,16 +46,8 @@ def issue_token(staff_member: StaffMember, register_id: UUID) -> str:
 
 def authenticate_token(token: str) -> Actor:
     now = get_current_time()
-    row = db.session.execute(
-        select(SessionToken, StaffMember.role).where(
-            SessionToken.token_hash == _hash_token(token),
-            SessionToken.revoked_at.is_(None),
-            SessionToken.expires_at > now,
-            StaffMember.store_id == SessionToken.store_id,
-            StaffMember.id == SessionToken.staff_id,
-            StaffMember.active,
-        )
-    ).one_or_none()
+    parameters = {"token_hash": _hash_token(token), "now": now}
+    row = db.session.execute(SELECT_VALID_TOKEN, parameters).one_or_none()
     if row is None:
         raise ApiError(401, "unauthorized", "bearer token is missing, unknown, expired or revoked")
     session_token, role = row

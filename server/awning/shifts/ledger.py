@@ -2,12 +2,20 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from awning.extensions import db
 from awning.shifts.models import CashKind, CashMovement, Shift
 from awning.shifts.schemas import SHIFTS
 from awning.stores.context import OperationContext
+
+SELECT_SHIFT = (
+    select(Shift)
+    .filter_by(store_id=bindparam("store_id"), register_id=bindparam("register_id"))
+    .where(Shift.closed_at.is_(None) | (Shift.closed_at > bindparam("occurred_at")))
+    .order_by(Shift.closed_at.nulls_last())
+    .limit(1)
+)
 
 
 def get_or_open_shift(context: OperationContext) -> Shift:
@@ -15,13 +23,7 @@ def get_or_open_shift(context: OperationContext) -> Shift:
 
     An operation that a restore deferred thus joins its own shift, even if that has since closed.
     """
-    shift = db.session.scalar(
-        select(Shift)
-        .filter_by(store_id=context.store_id, register_id=context.register_id)
-        .where(Shift.closed_at.is_(None) | (Shift.closed_at > context.occurred_at))
-        .order_by(Shift.closed_at.nulls_last())
-    )
-    return shift or create_shift(context)
+    return db.session.scalar(SELECT_SHIFT, vars(context)) or create_shift(context)
 
 
 def create_shift(context: OperationContext) -> Shift:
