@@ -10,6 +10,8 @@ import ProductRow from "../../../shared/ProductRow";
 
 // Longer than the gap between a scanner's keys, so that a scan runs no search.
 const SEARCH_DELAY_MS = 60;
+// Results are rarely scrolled, so one pass draws a screenful and little is mounted beyond it.
+const LIST_PROPS = { overrideProps: { initialDrawBatchSize: 10 }, drawDistance: 100 };
 
 export default function SearchResults({ query, onSelect, onCreate }) {
   const { t } = useTranslation();
@@ -27,6 +29,7 @@ export default function SearchResults({ query, onSelect, onCreate }) {
   }
   return (
     <CardList
+      {...LIST_PROPS}
       items={matches}
       renderRow={(product) => <ProductRow product={product} onPress={onSelect} />}
     />
