@@ -4,18 +4,24 @@ import { createTextMatcher, normalizeSearchText } from "./textSearch";
 const getSearchEntry = memoizeByRecord((product) => {
   const barcodes = product.variants.map((variant) => variant.barcodes.join(" ")).join(" ");
   const text = `${product.name} ${product.nameInitials} ${barcodes}`;
-  return { product, text: normalizeSearchText(text) };
+  return { product, text: normalizeSearchText(text).replaceAll("\n", " ") };
 });
 
-// The text starts with the name, so this also sorts by name.
-const getSortedEntries = memoizeByRecord((products) =>
-  Array.from(products.values(), getSearchEntry).sort((a, b) => (a.text < b.text ? -1 : 1)),
-);
+/** Returns `products`, sorted by name, and their search `texts` at the same indexes. */
+const getSearchIndex = memoizeByRecord((productsById) => {
+  const entries = Array.from(productsById.values(), getSearchEntry);
+  // The text starts with the name.
+  entries.sort((a, b) => (a.text < b.text ? -1 : 1));
+  // Cut from one string, the texts are adjacent in memory, which makes a search faster.
+  const joinedText = entries.map((entry) => entry.text).join("\n");
+  return { products: entries.map((entry) => entry.product), texts: joinedText.split("\n") };
+});
 
 /** Returns the products whose name, pinyin initials or barcodes match `query`, sorted by name. */
-export function searchProducts(products, query, { isArchived = false } = {}) {
+export function searchProducts(productsById, query, { isArchived = false } = {}) {
   const isMatch = createTextMatcher(query);
-  return getSortedEntries(products)
-    .filter((entry) => isMatch(entry.text) && entry.product.isArchived === isArchived)
-    .map((entry) => entry.product);
+  const { products, texts } = getSearchIndex(productsById);
+  return products.filter(
+    (product, index) => isMatch(texts[index]) && product.isArchived === isArchived,
+  );
 }

@@ -17,8 +17,7 @@ import { addPrompt, addSelection } from "../../../state/scanning";
 import { useLayout } from "../../../theme";
 import ScanListener from "../../shared/ScanListener";
 import CartPanel from "./cart/CartPanel";
-import ProductTiles from "./picker/ProductTiles";
-import SearchResults from "./picker/SearchResults";
+import ProductPicker from "./picker/ProductPicker";
 import PromptHost from "./prompts/PromptHost";
 import { useScanField } from "./useScanField";
 import { useWakeLock } from "./useWakeLock";
@@ -55,11 +54,14 @@ export default function CheckoutScreen() {
   }
 
   const query = field.value.trim();
-  const tiles = (isWide || areTilesOpen) && <ProductTiles />;
-  const picker = query ? (
-    <SearchResults query={query} onSelect={handleResult} onCreate={handleCreate} />
-  ) : (
-    tiles
+  const hasTiles = isWide || areTilesOpen;
+  const picker = (hasTiles || query !== "") && (
+    <ProductPicker
+      query={query}
+      hasTiles={hasTiles}
+      onSelect={handleResult}
+      onCreate={handleCreate}
+    />
   );
 
   return (

@@ -1,6 +1,7 @@
 import { createStyles } from "../../../../theme";
 
 export const useStyles = createStyles(({ colors, spacing, radius }) => ({
+  results: { position: "absolute", inset: 0, backgroundColor: colors.screen },
   filters: { paddingHorizontal: spacing.lg },
   grid: { paddingHorizontal: spacing.lg - spacing.md / 2, paddingBottom: spacing.md },
   tile: {
