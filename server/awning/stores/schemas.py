@@ -74,8 +74,8 @@ class StoreChangeSchema(StoreSettingsSchema, StoreFinancesSchema):
 
 class StoreSchema(StoreSettingsSchema):
     # Empty until the store is set up.
-    name = fields.String()
-    category = fields.String()
+    name = TextField()
+    category = TextField()
     id = fields.UUID(required=True)
     owner_id = fields.UUID(required=True)
     is_set_up = fields.Boolean(required=True)
