@@ -35,10 +35,16 @@ export function deriveSaleStatus(saleLines) {
  */
 export function calculateRefund({ sale, returns, hasMember, store }) {
   const saleLines = new Map(sale.lines.map((line) => [line.id, line]));
-  const lines = returns.map((line) => ({
-    ...line,
-    amount: calculateRefundAmount(saleLines.get(line.saleLineId), line.qty),
-  }));
+  // Offline refunds that overlapped on one line leave less for the others.
+  let refundableAmount = sumAmounts(sale.payments, (payment) =>
+    Math.max(payment.amount - payment.refundedAmount, 0),
+  );
+  const lines = returns.map((line) => {
+    const share = calculateRefundAmount(saleLines.get(line.saleLineId), line.qty);
+    const lineAmount = Math.min(share, refundableAmount);
+    refundableAmount -= lineAmount;
+    return { ...line, amount: lineAmount };
+  });
   const amount = sumAmounts(lines, (line) => line.amount);
   const payments = allocateToTenders(sale, amount, hasMember);
   const cashRounding = calculateRefundRounding(sale, payments, store);

@@ -39,6 +39,10 @@ def check_refund_structure(refund: Refund, sale: Sale, member: Member | None) ->
 def find_refund_conflict(refund: Refund, sale: Sale, *, tolerance: int) -> ApiError | None:
     """Return why `sale` cannot cover `refund`. A line amount may be off by `tolerance`."""
     sale_lines = {line.id: line for line in sale.lines}
+    # Offline refunds that overlapped on one line leave less for the others.
+    refundable_amount = sum(
+        max(payment.amount - payment.refunded_amount, 0) for payment in sale.payments
+    )
     for line in refund.lines:
         sale_line = sale_lines[line.sale_line_id]
         refundable_qty = max(sale_line.qty - sale_line.refunded_qty, Decimal(0))
@@ -48,7 +52,8 @@ def find_refund_conflict(refund: Refund, sale: Sale, *, tolerance: int) -> ApiEr
                 f"for sale_line_id={sale_line.id}"
             )
             return ApiError(409, "refund_qty_exceeded", message, {"qty": float(refundable_qty)})
-        expected_amount = calculate_refund_amount(sale_line, line.qty)
+        expected_amount = min(calculate_refund_amount(sale_line, line.qty), refundable_amount)
+        refundable_amount -= expected_amount
         if abs(line.amount - expected_amount) > tolerance:
             message = f"amount={line.amount} differs from expected={expected_amount}"
             return ApiError(409, "refund_outdated", message)

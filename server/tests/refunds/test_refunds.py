@@ -52,6 +52,18 @@ def test_third_return_of_two_units_is_refused(owner, sale):
     assert statuses == [200, 200, 409]
 
 
+def test_refund_after_a_double_refund_returns_what_is_left_of_the_payment(owner, product):
+    cheap_product = owner.create_product(price=100)
+    lines = [build_sale_line(cheap_product), build_sale_line(product)]
+    sale = owner.apply("sale.create", build_sale(lines))
+    for _ in range(2):
+        owner.apply("refund.create", build_refund(sale, 1, 100))
+
+    response = owner.post_operation("/refunds", build_refund(sale, 1, 2770, line_index=1))
+
+    assert response.status_code == 200
+
+
 def test_wrong_amount_is_refused(owner, sale):
     response = owner.post_operation("/refunds", build_refund(sale, 1, 2871))
 

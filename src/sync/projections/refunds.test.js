@@ -42,6 +42,13 @@ test("refunds three units of buy 2 get 1 one at a time", () => {
   expect(refundInSteps(sale, [1, 1, 1]).map((refund) => refund.amount)).toEqual([667, 666, 667]);
 });
 
+test("returns only what is left of the payment after another line was refunded twice", () => {
+  const payments = [{ id: "cash", method: "cash", amount: 1100, refundedAmount: 200 }];
+  const sale = buildSale(buildProduct({ price: 1000 }), { payments });
+
+  expect(refundInSteps(sale, [1])[0]).toMatchObject({ amount: 900, payments: [{ amount: 900 }] });
+});
+
 test("returns money to the balance first, then code, card and cash", () => {
   const sale = buildSale(buildProduct({ price: 50 }), {
     qty: 8,
