@@ -10,8 +10,3 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 migrate = Migrate()
 limiter = Limiter(get_remote_address)
 socketio = SocketIO()
-
-
-def end_read_transaction() -> None:
-    """Commit, because psycopg drops a connection's prepared statements on a rollback."""
-    db.session.commit()

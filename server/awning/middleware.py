@@ -8,6 +8,8 @@ from flask import Flask, Response, g, request
 from flask_cors import CORS
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from awning.extensions import db
+
 REQUEST_ID_HEADER = "X-Request-Id"
 PREFLIGHT_MAX_AGE_SECONDS = 7200
 # Defaults: the console and the image route set some of these themselves.
@@ -33,6 +35,7 @@ def register_middleware(app: Flask) -> None:
     app.before_request(answer_preflight)
     app.after_request(add_response_headers)
     app.after_request(log_request)
+    app.after_request(end_read_transaction)
 
 
 def start_request() -> None:
@@ -44,6 +47,13 @@ def answer_preflight() -> Response | None:
     """Accept any path, because a browser reports a failed preflight as a network error."""
     is_preflight = request.method == "OPTIONS" and request.access_control_request_method
     return Response(status=204) if is_preflight else None
+
+
+def end_read_transaction(response: Response) -> Response:
+    """Commit, because psycopg drops a connection's prepared statements on a rollback."""
+    if request.method == "GET" and response.status_code < 400:
+        db.session.commit()
+    return response
 
 
 def add_response_headers(response: Response) -> Response:

@@ -5,20 +5,23 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import cache
+from itertools import islice
 from typing import Any
 from uuid import UUID, uuid4
 
 from marshmallow import Schema
 from sqlalchemy import JSON, BigInteger, Index, bindparam, select
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy.dialects.postgresql import Insert
 from sqlalchemy.orm import Mapped, mapped_column
 
+from awning.bulk_inserts import Row, build_bulk_insert, encode_rows
 from awning.database import StoreOwnedModel
 from awning.extensions import db
 from awning.live_updates import schedule_pull_hint
 
 # Registers keep 14 days of history; the extra day covers every time zone.
 HISTORY_RETENTION = timedelta(days=15)
+UPSERT_BATCH_SIZE = 2000
 
 
 class RevisionCounter(StoreOwnedModel):
@@ -43,7 +46,8 @@ class SyncRecord(StoreOwnedModel):
     expires_at: Mapped[datetime | None]
 
 
-LOCK_COUNTER = select(RevisionCounter).filter_by(store_id=bindparam("store_id")).with_for_update()
+SELECT_COUNTER = select(RevisionCounter).filter_by(store_id=bindparam("store_id"))
+LOCK_COUNTER = SELECT_COUNTER.with_for_update()
 
 
 @dataclass(frozen=True)
@@ -65,6 +69,14 @@ class Collection:
         db.session.info["changes"][self, record_id] = None
 
 
+# The record is None for a deletion.
+Changes = dict[tuple[Collection, UUID], Any]
+
+
+def read_counter(store_id: UUID) -> RevisionCounter:
+    return db.session.scalars(SELECT_COUNTER, {"store_id": store_id}).one()
+
+
 @contextmanager
 def write_transaction(store_id: UUID) -> Iterator[None]:
     """Run the block under the store's lock, then commit. Make no network call inside it.
@@ -78,7 +90,6 @@ def write_transaction(store_id: UUID) -> Iterator[None]:
     try:
         counter = db.session.scalars(LOCK_COUNTER, {"store_id": store_id}).one()
         yield
-        db.session.flush()
         _write_sync_records(counter, db.session.info["changes"])
         db.session.commit()
     except BaseException:
@@ -90,33 +101,38 @@ def write_transaction(store_id: UUID) -> Iterator[None]:
         schedule_pull_hint(store_id)
 
 
-def _write_sync_records(
-    counter: RevisionCounter, changes: dict[tuple[Collection, UUID], Any]
-) -> None:
-    if not changes:
-        return
-    rows = []
-    for revision, ((collection, record_id), record) in enumerate(
-        changes.items(), start=counter.revision + 1
-    ):
-        is_expiring = record is not None and collection.retention is not None
-        rows.append(
-            {
-                "store_id": counter.store_id,
-                "collection": collection.name,
-                "record_id": record_id,
-                "revision": revision,
-                "body": None if record is None else collection.schema.dump(record),
-                "expires_at": record.created_at + collection.retention if is_expiring else None,
-            }
+def _write_sync_records(counter: RevisionCounter, changes: Changes) -> None:
+    first_revision = counter.revision + 1
+    counter.revision += len(changes)
+    # The flush sets the column defaults of new records, which their bodies include.
+    db.session.flush()
+    rows = (
+        _build_sync_row(counter.store_id, collection, record_id, record, revision)
+        for revision, ((collection, record_id), record) in enumerate(
+            changes.items(), first_revision
         )
-    db.session.connection().execute(_build_upsert(), rows)
-    counter.revision += len(rows)
+    )
+    while batch := list(islice(rows, UPSERT_BATCH_SIZE)):
+        db.session.connection().execute(_build_upsert(), {"sync_records": encode_rows(batch)})
+
+
+def _build_sync_row(
+    store_id: UUID, collection: Collection, record_id: UUID, record: Any, revision: int
+) -> Row:
+    is_expiring = record is not None and collection.retention is not None
+    return {
+        "store_id": store_id,
+        "collection": collection.name,
+        "record_id": record_id,
+        "revision": revision,
+        "body": None if record is None else collection.schema.dump(record),
+        "expires_at": record.created_at + collection.retention if is_expiring else None,
+    }
 
 
 @cache
 def _build_upsert() -> Insert:
-    statement = insert(SyncRecord)
+    statement = build_bulk_insert(SyncRecord)
     return statement.on_conflict_do_update(
         constraint="pk_sync_records",
         set_={name: statement.excluded[name] for name in ("revision", "body", "expires_at")},

@@ -20,7 +20,7 @@ TOKEN_LIFETIME = timedelta(days=90)
 FRESH_TOKEN_AGE = timedelta(minutes=5)
 RENEWAL_INTERVAL = timedelta(days=1)
 
-SELECT_VALID_TOKEN = select(SessionToken, StaffMember.role).where(
+SELECT_VALID_TOKEN = select(SessionToken.__table__, StaffMember.role).where(
     SessionToken.token_hash == bindparam("token_hash"),
     SessionToken.revoked_at.is_(None),
     SessionToken.expires_at > bindparam("now"),
@@ -47,14 +47,13 @@ def issue_token(staff_member: StaffMember, register_id: UUID) -> str:
 def authenticate_token(token: str) -> Actor:
     now = get_current_time()
     parameters = {"token_hash": _hash_token(token), "now": now}
-    row = db.session.execute(SELECT_VALID_TOKEN, parameters).one_or_none()
+    row = db.session.connection().execute(SELECT_VALID_TOKEN, parameters).one_or_none()
     if row is None:
         raise ApiError(401, "unauthorized", "bearer token is missing, unknown, expired or revoked")
-    session_token, role = row
-    if session_token.expires_at < now + TOKEN_LIFETIME - RENEWAL_INTERVAL:
-        session_token.expires_at = now + TOKEN_LIFETIME
+    if row.expires_at < now + TOKEN_LIFETIME - RENEWAL_INTERVAL:
+        db.session.get_one(SessionToken, row.token_hash).expires_at = now + TOKEN_LIFETIME
         db.session.commit()
-    return Actor(session_token.store_id, session_token.staff_id, role, session_token.register_id)
+    return Actor(row.store_id, row.staff_id, row.role, row.register_id)
 
 
 def consume_fresh_token(token: str) -> None:

@@ -5,7 +5,6 @@ from flask_smorest import Blueprint
 from awning.auth.access import get_current_actor, require_role
 from awning.catalog import service
 from awning.catalog.schemas import CatalogLookupSchema
-from awning.extensions import end_read_transaction
 from awning.stores.context import ALL_ROLES
 
 blueprint = Blueprint("catalog", __name__)
@@ -16,6 +15,4 @@ blueprint = Blueprint("catalog", __name__)
 @blueprint.response(200, CatalogLookupSchema)
 def look_up_barcode(barcode: str) -> dict[str, Any]:
     """Find a barcode in the shared catalog. `item` is null for an unknown one."""
-    item = service.find_catalog_item(get_current_actor().store_id, barcode)
-    end_read_transaction()
-    return {"item": item}
+    return {"item": service.find_catalog_item(get_current_actor().store_id, barcode)}

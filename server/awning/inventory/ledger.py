@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import func, select
 
+from awning.bulk_inserts import insert_records
 from awning.extensions import db
 from awning.inventory.models import MoveReason, StockLevel, StockMove
 from awning.inventory.schemas import STOCK_LEVELS
@@ -45,7 +46,7 @@ def record_moves(store_id: UUID, moves: Sequence[StockMove]) -> None:
             level.qty += move.qty
         _update_level_times(level, move)
         STOCK_LEVELS.publish(level)
-    db.session.add_all(moves)
+    insert_records(moves)
 
 
 def record_counts(context: OperationContext, counted_quantities: dict[Variant, Decimal]) -> None:

@@ -13,7 +13,7 @@ def create_exchange(context: OperationContext, payload: Payload) -> None:
     """Record a refund and a linked sale. Credited money stays on its original tender."""
     refund = record_refund(context, payload["refund"])
     returned_sale = get_record(Sale, context.store_id, refund.sale_id)
-    sale_payload = payload["sale"]
+    sale_payload = {**payload["sale"], "exchange_refund_id": refund.id}
     _link_credits(refund, returned_sale, sale_payload["payments"])
     if find_active_member(context.store_id, returned_sale.member_id):
         sale_payload["member_id"] = returned_sale.member_id
@@ -25,7 +25,6 @@ def create_exchange(context: OperationContext, payload: Payload) -> None:
         points_redeemed=prorate_amount(refund.points_returned, swapped_amount, refund.amount),
     )
     sale = record_sale(context, sale_payload, carryover)
-    sale.exchange_refund_id = refund.id
     refund.exchange_sale_id = sale.id
 
 

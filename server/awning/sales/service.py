@@ -2,6 +2,7 @@ from dataclasses import dataclass
 
 from sqlalchemy import update
 
+from awning.bulk_inserts import insert_records
 from awning.errors import ApiError
 from awning.extensions import db
 from awning.inventory.ledger import build_move, get_stock_levels, record_moves
@@ -64,7 +65,7 @@ def record_sale(context: OperationContext, payload: Payload, carryover: Carryove
     if store.first_sale_at is None or sale.created_at < store.first_sale_at:
         store.first_sale_at = sale.created_at
         STORES.publish(store)
-    db.session.add(sale)
+    insert_records([sale, *sale.lines, *sale.payments])
     SALES.publish(sale)
     return sale
 
@@ -89,12 +90,14 @@ def fill_unknown_costs(product: Product) -> None:
 
 
 def _build_sale(context: OperationContext, payload: Payload) -> Sale:
+    parent_key = {"store_id": context.store_id, "sale_id": payload["id"]}
     lines = [
-        SaleLine(**values, position=position, created_at=context.occurred_at)
+        SaleLine(**values, **parent_key, position=position, created_at=context.occurred_at)
         for position, values in enumerate(payload["lines"])
     ]
     payments = [
-        Payment(**values, position=position) for position, values in enumerate(payload["payments"])
+        Payment(**values, **parent_key, position=position)
+        for position, values in enumerate(payload["payments"])
     ]
     return Sale(
         **{**payload, "lines": lines, "payments": payments},

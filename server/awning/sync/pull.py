@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, and_, func, or_, select
 from awning.database import get_current_time
 from awning.errors import ApiError
 from awning.extensions import db
-from awning.revisions import RevisionCounter, SyncRecord
+from awning.revisions import RevisionCounter, SyncRecord, read_counter
 from awning.schemas import format_time
 from awning.stores.context import Actor
 from awning.stores.service import record_sync_time
@@ -16,15 +16,14 @@ from awning.stores.service import record_sync_time
 PAGE_SIZE = 5000
 
 
-def parse_cursor(store_id: UUID, cursor: str) -> tuple[str, int]:
-    """Return the store's epoch and the revision of `cursor`; raise if a restore outdated it."""
-    counter = db.session.get_one(RevisionCounter, store_id)
+def parse_cursor(counter: RevisionCounter, cursor: str) -> int:
+    """Return the revision of `cursor`, or raise if a restore has outdated it."""
     if not cursor:
-        return counter.epoch.hex, 0
+        return 0
     epoch, revision = cursor.split(".")
     if epoch != counter.epoch.hex or int(revision) > counter.revision:
         raise ApiError(409, "epoch_changed", f"cursor={cursor} predates a database restore")
-    return epoch, int(revision)
+    return int(revision)
 
 
 def read_page(actor: Actor, cursor: str) -> dict[str, Any]:
@@ -32,7 +31,8 @@ def read_page(actor: Actor, cursor: str) -> dict[str, Any]:
 
     One statement reads the page, so it is one snapshot and no commit can be skipped.
     """
-    epoch, revision = parse_cursor(actor.store_id, cursor)
+    counter = read_counter(actor.store_id)
+    revision = parse_cursor(counter, cursor)
     rows = db.session.execute(
         select(SyncRecord.collection, SyncRecord.record_id, SyncRecord.body, SyncRecord.revision)
         .where(_build_change_filter(actor.store_id, revision))
@@ -53,7 +53,7 @@ def read_page(actor: Actor, cursor: str) -> dict[str, Any]:
     return {
         "records": records,
         "deletedIds": deleted_ids,
-        "cursor": f"{epoch}.{last_revision}",
+        "cursor": f"{counter.epoch.hex}.{last_revision}",
         "remainingCount": remaining_count,
         "serverTime": format_time(get_current_time()),
         "hasPaymentGateway": current_app.extensions["payment_gateway"] is not None,

@@ -7,7 +7,7 @@ from flask_socketio import join_room
 from awning.auth.access import get_current_actor, require_role
 from awning.auth.tokens import authenticate_token
 from awning.errors import ApiError
-from awning.extensions import end_read_transaction, socketio
+from awning.extensions import socketio
 from awning.live_updates import get_session_room, get_store_room
 from awning.stores.context import ALL_ROLES, Payload
 from awning.sync import pull, service
@@ -22,9 +22,7 @@ blueprint = Blueprint("sync", __name__)
 @blueprint.response(200, PullPageSchema)
 def pull_changes(query: Payload) -> Response:
     """Return one page of the records that changed after the cursor."""
-    page = pull.read_page(get_current_actor(), query["since"])
-    end_read_transaction()
-    return jsonify(page)
+    return jsonify(pull.read_page(get_current_actor(), query["since"]))
 
 
 @blueprint.post("/sync")
@@ -33,9 +31,7 @@ def pull_changes(query: Payload) -> Response:
 @blueprint.response(200, PushResultSchema)
 def push_operations(body: Payload) -> dict[str, Any]:
     """Apply queued operations in order and answer for each."""
-    results = service.push_operations(get_current_actor(), **body)
-    end_read_transaction()
-    return {"results": results}
+    return {"results": service.push_operations(get_current_actor(), **body)}
 
 
 @socketio.on("connect")

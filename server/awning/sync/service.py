@@ -1,3 +1,4 @@
+from awning.revisions import read_counter
 from awning.stores.context import Actor
 from awning.stores.restores import is_recovering
 from awning.sync.models import OperationResult, Outcome
@@ -10,8 +11,8 @@ from awning.sync.recovery import replay_failed_operations
 def push_operations(
     sender: Actor, operations: list[Operation], cursor: str
 ) -> list[OperationResult]:
-    if cursor:
-        parse_cursor(sender.store_id, cursor)
+    counter = read_counter(sender.store_id)
+    parse_cursor(counter, cursor)
     results = apply_operations(sender, operations)
     # A register replays without a cursor, and only a replay brings back what others wait for.
     # A newly deferred operation may just have missed the retry that such a replay started.
