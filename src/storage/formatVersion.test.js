@@ -42,8 +42,11 @@ describe.each([[1, version1]])("a device saved in format %i", (_version, sample)
     expect(register.cart.getState().heldCarts).toMatchObject([{ lines: [{ qty: 1 }] }]);
   });
 
-  test("keeps its language and its scale", () => {
+  test("keeps its language", () => {
     expect(register.app.preferences.getState().language).toBe("zh");
+  });
+
+  test("keeps its scale", () => {
     expect(register.app.devices.getState().scale.protocol).toBe("continuous");
   });
 

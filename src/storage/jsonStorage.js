@@ -1,4 +1,5 @@
 import { AppError } from "../domain/errors";
+import { createChunkedStorage } from "./chunkedStorage";
 import { createTaskQueue } from "./taskQueue";
 
 // Bounds the text in memory and the variables in one SQLite statement.
@@ -8,7 +9,8 @@ const READ_BATCH_SIZE = 64;
  * JSON values under the key prefix `namespace` of an AsyncStorage instance.
  * Call `writeValues` inside `runExclusive`, so that writes cannot overtake each other.
  */
-export function createJsonStorage(storage, namespace) {
+export function createJsonStorage(asyncStorage, namespace) {
+  const storage = createChunkedStorage(asyncStorage);
   const prefix = `${namespace}/`;
   const addPrefix = (key) => `${prefix}${key}`;
 

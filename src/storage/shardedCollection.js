@@ -1,6 +1,6 @@
 import { memoizeByRecord } from "../domain/memoize";
 
-// Lengths are JSON characters. Android reads about 2 MB a row, and a character is up to 3 bytes.
+// JSON characters. A change to one record rewrites its whole shard.
 const MAX_SHARD_LENGTH = 256 * 1024;
 const SPLIT_SHARD_LENGTH = 128 * 1024;
 
