@@ -56,17 +56,42 @@ async function exchangeChanges({ api, getToken, clock, localCopy, commit, result
   const rejections = operations
     .filter(isRejected)
     .map((operation) => ({ ...operation, error: results.get(operation.id).error }));
-  const acceptedOperations = operations.filter((operation) => !isRejected(operation));
+  const serverTime = Date.parse(page.serverTime);
+  const acceptedOperations = capOperationTimes(
+    operations.filter((operation) => !isRejected(operation)),
+    serverTime,
+  );
   await commit(async () => ({
     changes: {
       ...changes,
       outbox: new Map(operations.map((operation) => [operation.id, null])),
       rejections: indexById(rejections),
     },
-    metadata: pageMetadata,
+    metadata: {
+      ...pageMetadata,
+      lastOperationTime: capLastOperationTime(localCopy.state, operations.length, serverTime),
+    },
     values: await prepareAcknowledgement(localCopy, acceptedOperations, changes.members),
   }));
   results.clear();
+}
+
+/**
+ * The server caps a time from a clock that was ahead. This does the same to the sorted
+ * `operations` and keeps their order, so that they expire, and replay before later ones.
+ */
+function capOperationTimes(operations, serverTime) {
+  return operations.map((operation, index) => {
+    const maxTime = new Date(serverTime - (operations.length - 1 - index)).toISOString();
+    return operation.occurredAt > maxTime ? { ...operation, occurredAt: maxTime } : operation;
+  });
+}
+
+/** Once no queued operation has to stay in order, a clock that was ahead stops affecting times. */
+function capLastOperationTime({ metadata, collections }, answeredCount, serverTime) {
+  const { lastOperationTime } = metadata;
+  const isOutboxDrained = collections.outbox.size === answeredCount;
+  return isOutboxDrained ? Math.min(lastOperationTime, serverTime) : lastOperationTime;
 }
 
 /** Keeps accepted operations for a replay, except those that hold a deleted member's details. */

@@ -132,6 +132,34 @@ test("keeps operation times increasing when the clock is set back", async () => 
   expect(getOutbox(register)[1].occurredAt).toBe("2027-01-15T12:00:00.001Z");
 });
 
+describe("after a sale made with the clock a year ahead", () => {
+  async function syncSaleFromNextYear() {
+    const clock = { now: jest.fn(() => Date.parse(NOW)) };
+    const device = await openOfflineDevice({ services: { clock } });
+    clock.now.mockReturnValueOnce(Date.parse("2028-01-15T12:00:00Z"));
+    await queueSale(device.register);
+    await reconnect(device);
+    device.setOnline(false);
+    return device.register;
+  }
+
+  test("stamps the next sale with the present time", async () => {
+    const register = await syncSaleFromNextYear();
+
+    await queueSale(register);
+
+    expect(getOutbox(register)[0].occurredAt).toBe("2027-01-15T12:00:00.001Z");
+  });
+
+  test("keeps that sale for a replay at the time that the server gave it", async () => {
+    const { storage } = await syncSaleFromNextYear();
+
+    const shards = await storage.readValues(await storage.listKeys("acknowledged/"));
+
+    expect(shards).toMatchObject([[{ occurredAt: NOW }]]);
+  });
+});
+
 test("syncs the outbox of an expired session after the next sign-in", async () => {
   const device = await openOfflineDevice();
   await queueSale(device.register);
