@@ -18,6 +18,7 @@ PERIODIC_TASKS = {
     "awning.auth.tasks.delete_expired_codes": 3600,
     "awning.auth.tasks.delete_expired_tokens": 3600,
     "awning.images.tasks.delete_unused_images": 24 * 3600,
+    "awning.payments.tasks.flag_unclaimed_charges": 600,
     "awning.payments.tasks.settle_pending_charges": 5,
     "awning.payments.tasks.send_pending_refunds": 5,
     "awning.sync.tasks.delete_expired_records": 3600,

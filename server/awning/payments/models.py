@@ -20,10 +20,15 @@ FEE_METHODS = (PaymentMethod.CODE, PaymentMethod.CARD)
 
 
 class Charge(StoreRecord):
-    """One attempt to charge a payment code. The hex form of `id` is the gateway's order number."""
+    """One attempt to charge a payment code."""
 
     __tablename__ = "charges"
-    __table_args__ = (Index(None, "store_id", postgresql_where=text("status = 'pending'")),)
+    __table_args__ = (
+        Index(None, "store_id", postgresql_where=text("status = 'pending'")),
+        Index(
+            None, "created_at", postgresql_where=text("status = 'paid' AND claimed_by_id IS NULL")
+        ),
+    )
 
     amount: Mapped[Money]
     status: Mapped[ChargeStatus]

@@ -11,6 +11,7 @@ from awning.errors import ApiError
 from awning.extensions import db
 from awning.payments.gateway import ChargeResult, ChargeStatus, GatewayError, PaymentGateway
 from awning.payments.models import Charge, ChargeRefund
+from awning.payments.unclaimed import remove_unclaimed_flag
 from awning.records import find_record, get_record
 from awning.revisions import write_transaction
 from awning.stores.context import OperationContext
@@ -76,6 +77,7 @@ def cancel_charge(store_id: UUID, charge_id: UUID) -> Charge:
         elif charge.status == ChargeStatus.PAID:
             charge.status = ChargeStatus.FAILED
             queue_charge_refund(store_id, charge_id, charge.amount, refund_id=charge_id)
+            remove_unclaimed_flag(charge)
         else:
             charge.is_reversal_requested = True
     return settle_charge(store_id, charge_id)
@@ -96,6 +98,7 @@ def claim_charge(
         message = f"charge_id={charge_id} is not an unclaimed paid charge of amount={amount}"
         raise ApiError(409, "charge_not_paid", message)
     charge.claimed_by_id = claimant_id
+    remove_unclaimed_flag(charge)
     return charge
 
 

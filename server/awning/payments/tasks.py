@@ -6,6 +6,7 @@ from awning.extensions import db
 from awning.payments.gateway import ChargeStatus, GatewayError
 from awning.payments.models import Charge, ChargeRefund
 from awning.payments.service import send_charge_refund, settle_charge
+from awning.payments.unclaimed import create_unclaimed_flags
 
 
 @shared_task
@@ -24,3 +25,8 @@ def send_pending_refunds() -> None:
             send_charge_refund(refund)
         except GatewayError:
             current_app.logger.warning("refund of charge_id=%s will be repeated", refund.charge_id)
+
+
+@shared_task
+def flag_unclaimed_charges() -> None:
+    create_unclaimed_flags()

@@ -26,6 +26,9 @@ def create_flag(
 
 
 def dismiss_flag(context: OperationContext, payload: Payload) -> None:
-    flag = get_record(Flag, context.store_id, payload["id"])
+    remove_flag(get_record(Flag, context.store_id, payload["id"]))
+
+
+def remove_flag(flag: Flag) -> None:
     flag.is_dismissed = True
     FLAGS.publish_deletion(flag.id)

@@ -92,7 +92,8 @@ class Flag(StoreRecord):
     __tablename__ = "flags"
 
     code: Mapped[str]
-    staff_id: Mapped[UUID]
+    # Null when a scheduled job raised the flag.
+    staff_id: Mapped[UUID | None]
     ref_id: Mapped[UUID]
     details: Mapped[dict[str, Any]]
     created_at: Mapped[datetime]

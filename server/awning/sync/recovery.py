@@ -10,8 +10,8 @@ from awning.errors import ApiError
 from awning.extensions import db
 from awning.revisions import RevisionCounter, write_transaction
 from awning.stores.context import Actor
+from awning.stores.flags import remove_flag
 from awning.stores.models import Flag, Role
-from awning.stores.schemas import FLAGS
 from awning.sync.models import OperationResult, Outcome
 from awning.sync.preparation import prepare_operation
 from awning.sync.schemas import OperationSchema
@@ -74,5 +74,4 @@ def _replay_operation(result: OperationResult) -> None:
                 store_id=result.store_id, ref_id=result.id, code="operation_failed"
             )
         ).one()
-        flag.is_dismissed = True
-        FLAGS.publish_deletion(flag.id)
+        remove_flag(flag)

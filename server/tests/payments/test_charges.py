@@ -3,7 +3,11 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from awning.payments.tasks import send_pending_refunds, settle_pending_charges
+from awning.payments.tasks import (
+    flag_unclaimed_charges,
+    send_pending_refunds,
+    settle_pending_charges,
+)
 from dev import fakes
 from dev.payloads import build_payment, build_refund, build_sale, build_sale_line, generate_id
 
@@ -27,6 +31,11 @@ def post_code_sale(register, charge):
     lines = [build_sale_line(register.create_product(price=1000))]
     payments = [build_payment("code", 1000, chargeId=charge["id"])]
     return register.post_operation("/sales", build_sale(lines, payments=payments)).json
+
+
+def run_flag_job_after(**duration):
+    with time_machine.travel(timedelta(**duration)):
+        flag_unclaimed_charges.delay()
 
 
 def test_sale_keeps_the_provider_reference(owner):
@@ -135,3 +144,40 @@ def test_server_without_a_gateway_charges_nothing(app, owner, monkeypatch):
     monkeypatch.setitem(app.extensions, "payment_gateway", None)
 
     assert charge_code(owner)["code"] == "no_payment_gateway"
+
+
+@pytest.mark.parametrize(("minutes", "expected"), [(59, []), (61, ["unclaimed_charge"])])
+def test_paid_charge_without_a_sale_is_flagged_after_an_hour(owner, minutes, expected):
+    charge_code(owner)
+
+    run_flag_job_after(minutes=minutes)
+
+    assert owner.list_flag_codes() == expected
+
+
+def test_charge_held_by_a_sale_is_not_flagged(owner):
+    post_code_sale(owner, charge_code(owner))
+
+    run_flag_job_after(hours=2)
+
+    assert owner.list_flag_codes() == []
+
+
+@pytest.mark.parametrize("resolve_charge", [post_code_sale, cancel_charge])
+def test_late_sale_or_cancellation_removes_the_flag(owner, resolve_charge):
+    charge = charge_code(owner)
+    run_flag_job_after(hours=2)
+
+    resolve_charge(owner, charge)
+
+    assert owner.list_flag_codes() == []
+
+
+def test_dismissed_flag_is_not_raised_again(owner):
+    charge = charge_code(owner)
+    run_flag_job_after(hours=2)
+    owner.apply("flag.dismiss", {"id": charge["id"]})
+
+    run_flag_job_after(hours=3)
+
+    assert owner.list_flag_codes() == []
