@@ -45,12 +45,24 @@ def validate_storable_text(value: str) -> None:
         raise ValidationError("Must not contain NUL or an unpaired surrogate.")
 
 
+def validate_single_line(value: str) -> None:
+    if "\n" in value:
+        raise ValidationError("Must not contain a newline.")
+
+
 class TextField(fields.String):
     def __init__(
         self, *, min_length: int = 0, max_length: int = MAX_NAME_LENGTH, **options: Any
     ) -> None:
         validators: list[Any] = [validate.Length(min_length, max_length), validate_storable_text]
         super().__init__(validate=validators, **options)
+
+
+class PatternField(fields.String):
+    """Text that matches `pattern`. In Python, `$` alone also matches before a final newline."""
+
+    def __init__(self, pattern: str, **options: Any) -> None:
+        super().__init__(validate=[validate.Regexp(pattern), validate_single_line], **options)
 
 
 class MoneyField(fields.Integer):
@@ -70,6 +82,10 @@ class OffsetField(fields.Integer):
 
     def __init__(self) -> None:
         super().__init__(load_default=0, validate=validate.Range(0, 10**7))
+
+
+class PageQuerySchema(CamelCaseSchema):
+    offset = OffsetField()
 
 
 class DecimalField(fields.Decimal):

@@ -14,8 +14,8 @@ from awning.intakes.schemas import (
     PurchaseChangesSchema,
     PurchaseItemSchema,
 )
-from awning.inventory.schemas import PageQuerySchema
 from awning.limits import MAX_IMAGE_BYTES
+from awning.schemas import PageQuerySchema
 from awning.stores.context import STOCK_ROLES, Payload
 from awning.sync.push import apply_direct_operation
 from awning.sync.schemas import DirectOperationSchema

@@ -6,6 +6,7 @@ from awning.revisions import Collection
 from awning.schemas import (
     CamelCaseSchema,
     IdSchema,
+    PageQuerySchema,
     QuantityField,
     TextField,
     TimeField,
@@ -36,10 +37,6 @@ class StockAdjustmentSchema(CamelCaseSchema):
     qty = QuantityField(minimum=-MAX_QTY, required=True, metadata={"description": "Signed."})
     reason = fields.String(required=True, validate=validate.OneOf(ADJUSTMENT_REASONS))
     note = TextField(load_default="")
-
-
-class PageQuerySchema(CamelCaseSchema):
-    offset = fields.Integer(load_default=0, validate=validate.Range(0, 10**7))
 
 
 class MoveQuerySchema(PageQuerySchema):

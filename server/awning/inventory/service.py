@@ -16,8 +16,8 @@ from awning.stores.context import OperationContext, Payload
 def get_variants(store_id: UUID, variant_ids: Collection[UUID]) -> dict[UUID, Variant]:
     """Like `find_variants`, but raise a 404 error for an unknown id."""
     variants = find_variants(store_id, variant_ids)
-    for variant_id in set(variant_ids) - variants.keys():
-        raise ApiError(404, "not_found", f"Variant id={variant_id} does not exist")
+    if unknown_ids := set(variant_ids) - variants.keys():
+        raise ApiError(404, "not_found", f"Variant id={min(unknown_ids)} does not exist")
     return variants
 
 

@@ -2,10 +2,8 @@ from marshmallow import fields
 
 from awning.revisions import Collection
 from awning.schemas import (
-    CamelCaseSchema,
     IdSchema,
     MoneyField,
-    OffsetField,
     PercentField,
     TextField,
     TimeField,
@@ -30,10 +28,6 @@ class MemberLevelSchema(IdSchema):
     name = TextField(min_length=1)
     min_spend = MoneyField()
     discount_pct = PercentField()
-
-
-class LedgerQuerySchema(CamelCaseSchema):
-    offset = OffsetField()
 
 
 class LedgerEntrySchema(IdSchema):

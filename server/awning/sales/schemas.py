@@ -11,7 +11,7 @@ from awning.schemas import (
     CountField,
     IdSchema,
     MoneyField,
-    OffsetField,
+    PageQuerySchema,
     QuantityField,
     RateField,
     TextField,
@@ -103,7 +103,7 @@ class SaleSchema(NewSaleSchema):
     created_at = TimeField(required=True)
 
 
-class SaleQuerySchema(CamelCaseSchema):
+class SaleQuerySchema(PageQuerySchema):
     search = TextField(metadata={"description": "Part of a number, product name or member."})
     starts_at = TimeField()
     ends_at = TimeField()
@@ -111,7 +111,6 @@ class SaleQuerySchema(CamelCaseSchema):
     method = fields.Enum(PaymentMethod, by_value=True)
     cashier_id = fields.UUID()
     member_id = fields.UUID()
-    offset = OffsetField()
 
 
 class InitialPriceSchema(IdSchema):

@@ -8,7 +8,6 @@ from awning.schemas import (
     CountField,
     IdSchema,
     MoneyField,
-    OffsetField,
     TextField,
     TimeField,
 )
@@ -62,10 +61,6 @@ class ShiftSchema(IdSchema, ShiftOpeningSchema, ShiftClosingSchema):
 
 class ListedShiftSchema(ShiftSchema):
     register_number = fields.Integer(required=True)
-
-
-class ShiftQuerySchema(CamelCaseSchema):
-    offset = OffsetField()
 
 
 SHIFTS = Collection("shifts", ShiftSchema())

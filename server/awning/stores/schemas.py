@@ -10,6 +10,7 @@ from awning.schemas import (
     CountField,
     DecimalField,
     MoneyField,
+    PatternField,
     PercentField,
     RateField,
     TextField,
@@ -44,7 +45,7 @@ class StoreSettingsSchema(CamelCaseSchema):
     currency = fields.String(validate=validate_currency)
     currency_decimals = fields.Integer(strict=True, validate=validate.OneOf([0, 2, 3]))
     time_zone = fields.String(validate=validate_time_zone)
-    country = fields.String(validate=validate.Regexp("^[A-Z]{2}$"))
+    country = PatternField("^[A-Z]{2}$")
     receipt_header = TextField(max_length=MAX_RECEIPT_TEXT_LENGTH)
     receipt_footer = TextField(max_length=MAX_RECEIPT_TEXT_LENGTH)
     fee_rate = RateField()
@@ -58,9 +59,7 @@ class StoreSettingsSchema(CamelCaseSchema):
     slow_moving_days = CountField(minimum=1, maximum=365)
     lead_days = CountField(maximum=365)
     cover_days = CountField(maximum=365)
-    scale_label_layout = fields.String(
-        allow_none=True, validate=validate.Regexp("^[FWNEC]{13,18}$")
-    )
+    scale_label_layout = PatternField("^[FWNEC]{13,18}$", allow_none=True)
 
 
 class StoreFinancesSchema(CamelCaseSchema):
@@ -92,7 +91,7 @@ class StaffMemberSchema(CamelCaseSchema):
 class FlagSchema(CamelCaseSchema):
     id = fields.UUID(required=True)
     code = fields.String(required=True)
-    staff_id = fields.UUID(required=True)
+    staff_id = fields.UUID(required=True, allow_none=True)
     ref_id = fields.UUID(required=True)
     details = fields.Dict(required=True)
     created_at = TimeField(required=True)

@@ -1,7 +1,7 @@
 from marshmallow import Schema, fields, validate
 
 from awning.limits import MAX_PUSH_OPERATIONS
-from awning.schemas import CamelCaseSchema, IdSchema, TextField, TimeField
+from awning.schemas import CamelCaseSchema, IdSchema, PatternField, TextField, TimeField
 from awning.sync.models import Outcome
 from awning.sync.registry import COLLECTIONS, OPERATION_TYPES
 
@@ -43,9 +43,9 @@ class PushSchema(CamelCaseSchema):
         required=True,
         validate=validate.Length(max=MAX_PUSH_OPERATIONS),
     )
-    cursor = fields.String(
+    cursor = PatternField(
+        CURSOR_PATTERN,
         load_default="",
-        validate=validate.Regexp(CURSOR_PATTERN),
         metadata={"description": "If given, nothing is applied when its epoch is outdated."},
     )
 
@@ -67,7 +67,7 @@ class PushResultSchema(CamelCaseSchema):
 
 
 class PullQuerySchema(CamelCaseSchema):
-    since = fields.String(load_default="", validate=validate.Regexp(CURSOR_PATTERN))
+    since = PatternField(CURSOR_PATTERN, load_default="")
 
 
 class PullPageSchema(CamelCaseSchema):

@@ -13,6 +13,10 @@ def test_cursor_returns_only_later_changes(owner):
     assert [product["name"] for product in products] == ["Later"]
 
 
+def test_cursor_that_is_a_newline_is_refused(owner):
+    assert owner.get("/sync", since="\n").status_code == 422
+
+
 def test_full_page_reports_the_remaining_count(owner, monkeypatch):
     monkeypatch.setattr("awning.sync.pull.PAGE_SIZE", 2)
     cursor = owner.get("/sync").json["cursor"]
