@@ -53,12 +53,12 @@ def gateway(app, monkeypatch):
 
 @pytest.fixture(scope="session")
 def create_store(app):
-    def create(**settings):
+    def create_owner_client(**settings):
         with app.app_context():
             session = create_owner(generate_phone(), "Owner", **{"name": "Store", **settings})
         return RegisterClient(app, session)
 
-    return create
+    return create_owner_client
 
 
 @pytest.fixture
@@ -73,12 +73,12 @@ def other_owner(create_store):
 
 @pytest.fixture
 def create_staff(app, owner):
-    def create(role):
+    def create_staff_client(role):
         with app.app_context():
             session = create_staff_member(owner.store_id, generate_phone(), role.title(), role)
         return RegisterClient(app, session)
 
-    return create
+    return create_staff_client
 
 
 @pytest.fixture

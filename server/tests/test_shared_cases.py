@@ -47,5 +47,5 @@ def test_refund_amount_follows_the_cumulative_share(case):
 
 
 @pytest.mark.parametrize("case", BARCODE_CASES, ids=lambda case: case["name"])
-def test_barcode_key(case):
+def test_barcode_is_normalized_to_its_key(case):
     assert get_barcode_key(case["code"]) == case["expected"]

@@ -27,7 +27,9 @@ class SaleGenerator:
         for day in (first_day + timedelta(days=index) for index in range(day_count)):
             sale_count = DAILY_SALE_COUNTS[day.weekday()] + self.random.randint(-2, 3)
             hours = self.random.choices(range(len(HOUR_WEIGHTS)), HOUR_WEIGHTS, k=sale_count)
-            times += [day + timedelta(hours=OPENING_HOUR + h + self.random.random()) for h in hours]
+            times += [
+                day + timedelta(hours=OPENING_HOUR + hour + self.random.random()) for hour in hours
+            ]
         now = get_current_time()
         return [(time, self._generate_sale(time)) for time in sorted(times) if time < now]
 
@@ -51,7 +53,9 @@ class SaleGenerator:
 
     def _list_savings(self, lines: list[Json], time: datetime) -> list[Json]:
         promotion, params = self.spend_off, self.spend_off["params"]
-        starts_at, ends_at = (datetime.fromisoformat(promotion[k]) for k in ("startsAt", "endsAt"))
+        starts_at, ends_at = (
+            datetime.fromisoformat(promotion[key]) for key in ("startsAt", "endsAt")
+        )
         subtotal = sum(line["amount"] for line in lines)
         if not starts_at <= time < ends_at or subtotal < params["thresholdAmount"]:
             return []
@@ -60,7 +64,7 @@ class SaleGenerator:
 
 
 def build_opening_count(products: list[DemoProduct], sales: list[Json], random: Random) -> Json:
-    """Return a count that covers `sales` and leaves some shelves full and some nearly empty."""
+    """Return a count that covers `sales` and leaves some stock levels high and some near zero."""
     sold_quantities: dict[str, float] = defaultdict(float)
     for sale in sales:
         for line in sale["lines"]:

@@ -21,19 +21,19 @@ def clock():
 
 @pytest.fixture
 def request_code(app, client, phone):
-    def request():
+    def request_new_code():
         client.post("/auth/request-code", json={"phone": phone})
         return app.extensions["mailer"].pop_code(phone)
 
-    return request
+    return request_new_code
 
 
 @pytest.fixture
 def verify_code(client, phone):
-    def verify(code, **fields):
+    def post_code(code, **fields):
         return client.post("/auth/verify", json={"phone": phone, "code": code, **fields})
 
-    return verify
+    return post_code
 
 
 @pytest.fixture

@@ -46,14 +46,23 @@ def test_balance_blocks_deletion(owner):
     assert result["error"]["code"] == "member_has_balance"
 
 
-def test_payout_returns_the_unspent_paid_part(owner):
+def pay_out_partly_spent_balance(owner):
     member = owner.create_member()
     owner.top_up_member(member, 50_000, bonus=5000)
     owner.sell_product(owner.create_product(price=11_000), method="balance", memberId=member["id"])
-
     owner.apply("member.payOut", {"memberId": member["id"], "amount": 40_000})
+    return member
+
+
+def test_payout_takes_the_unspent_paid_part_from_the_drawer(owner):
+    pay_out_partly_spent_balance(owner)
 
     assert owner.get_cash_totals()["member_payout"] == -40_000
+
+
+def test_payout_forfeits_the_bonus(owner):
+    member = pay_out_partly_spent_balance(owner)
+
     assert owner.get_member(member)["balance"] == 0
 
 

@@ -133,6 +133,14 @@ def test_like_for_like_exchange_leaves_the_drawer_unchanged(owner, product, sale
     assert sum(owner.get_cash_totals().values()) == 5740
 
 
+def test_exchange_sale_is_linked_to_its_refund(owner, product, sale):
+    exchange = owner.apply("exchange.create", build_swap(sale, product))
+
+    new_sale = owner.get(f"/sales/{exchange['sale']['id']}").json
+
+    assert new_sale["exchangeRefundId"] == exchange["refund"]["id"]
+
+
 def test_exchange_credit_must_match_the_refund(owner, product, sale):
     exchange = build_swap(sale, product)
     exchange["refund"]["payments"][0]["creditedAmount"] = 100

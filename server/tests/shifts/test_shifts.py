@@ -21,7 +21,12 @@ def test_short_drawer_closes_with_its_count(cashier):
 
     [shift] = cashier.pull("shifts")
     assert shift["countedCash"] - get_expected_cash(shift) == -500
-    assert shift["closedBy"] == str(cashier.session.staff_id)
+
+
+def test_close_records_its_staff_member(cashier):
+    cashier.apply("shift.close", {"countedCash": 0})
+
+    assert cashier.pull("shifts")[0]["closedBy"] == str(cashier.session.staff_id)
 
 
 def test_cash_in_cash_out_and_refunds_move_the_drawer(owner):
@@ -43,7 +48,7 @@ def test_repeated_cash_entry_is_kept_once_with_its_note(owner):
     assert [entry["note"] for entry in owner.pull("shifts")[0]["cashEntries"]] == ["Milk"]
 
 
-def test_cash_entry_cannot_pose_as_a_sale(owner):
+def test_cash_entry_of_kind_sale_is_rejected(owner):
     result = owner.push("shift.moveCash", {"kind": "sale", "amount": 300})
 
     assert result["error"]["code"] == "validation_failed"
@@ -86,6 +91,12 @@ def test_only_the_last_ten_closed_shifts_stay_on_registers(owner):
         owner.apply("shift.close", {"countedCash": counted_cash})
 
     assert [shift["countedCash"] for shift in owner.pull("shifts")] == list(range(2, 12))
+
+
+def test_shifts_that_left_the_registers_are_still_listed(owner):
+    for counted_cash in range(12):
+        owner.apply("shift.close", {"countedCash": counted_cash})
+
     assert len(owner.get("/shifts").json) == 12
 
 
@@ -94,4 +105,10 @@ def test_cashier_lists_only_the_shifts_of_their_register(owner, cashier):
     cashier.apply("shift.open", {"openingFloat": 200})
 
     assert [shift["registerNumber"] for shift in cashier.get("/shifts").json] == [2]
+
+
+def test_owner_lists_the_shifts_of_every_register(owner, cashier):
+    owner.apply("shift.open", {"openingFloat": 100})
+    cashier.apply("shift.open", {"openingFloat": 200})
+
     assert [shift["registerNumber"] for shift in owner.get("/shifts").json] == [2, 1]

@@ -50,7 +50,7 @@ def test_invited_phone_joins_the_store_instead_of_creating_one(owner, phone, sig
     assert (session["storeId"], session["role"]) == (str(owner.store_id), "cashier")
 
 
-def test_cancelled_invitation_admits_nobody(owner, phone, sign_in):
+def test_sign_in_with_a_cancelled_invitation_is_refused(owner, phone, sign_in):
     owner.request("DELETE", f"/invitations/{invite_phone(owner, phone)['id']}")
 
     assert sign_in(storeId=owner.store_id)["code"] == "not_staff"
