@@ -20,6 +20,17 @@ def test_old_sale_is_found_by_receipt_product_or_member(owner, old_sale, text):
     assert [sale["id"] for sale in owner.get("/sales", search=text).json] == [old_sale["id"]]
 
 
+@pytest.mark.parametrize(("offset", "expected"), [(0, "01-000002"), (1, "02-000148")])
+def test_search_pages_continue_from_recent_sales_to_old_ones(
+    owner, old_sale, monkeypatch, offset, expected
+):
+    monkeypatch.setattr("awning.sales.search.PAGE_SIZE", 1)
+
+    sales = owner.get("/sales", search="e", offset=offset).json
+
+    assert [sale["number"] for sale in sales] == [expected]
+
+
 def test_sales_are_filtered_by_tender(owner, old_sale):
     assert [sale["id"] for sale in owner.get("/sales", method="card").json] == [old_sale["id"]]
 
