@@ -6,7 +6,7 @@ from decimal import Context, Decimal
 from typing import Any
 from unicodedata import normalize
 
-from awning.barcodes import is_valid_gtin
+from awning.barcodes import get_barcode_key, is_valid_gtin
 from awning.limits import MAX_BARCODE_LENGTH, MAX_NAME_LENGTH
 from awning.products.schemas import MAX_BARCODES_PER_VARIANT
 
@@ -40,7 +40,13 @@ def create_number(text: str) -> Decimal:
 
 def clean_text(cell: object) -> str:
     """Return one trimmed line, with each run of blank or control characters as one space."""
-    return BLANK_CHARACTERS.sub(" ", str(cell)).strip()
+    text = str(cell)
+    is_clean = text.isascii() and text.isprintable() and "  " not in text
+    return (text if is_clean else BLANK_CHARACTERS.sub(" ", text)).strip()
+
+
+def get_name_key(name: str) -> str:
+    return clean_text(name).casefold()
 
 
 def parse_text(cell: Cell) -> str:
@@ -60,6 +66,8 @@ def parse_boolean(cell: Cell) -> bool:
 def parse_code(cell: Cell) -> str:
     """Return an identifier such as a barcode or a phone number, unless it has lost digits."""
     code = normalize("NFKC", str(cell))
+    if code.isdecimal():
+        return code
     if SCIENTIFIC_NOTATION.fullmatch(code):
         raise CellError("scientific_notation")
     if THOUSANDS_GROUPS.fullmatch(code):
@@ -70,13 +78,30 @@ def parse_code(cell: Cell) -> str:
 
 def parse_barcodes(cell: Cell) -> list[str]:
     parts = [part.strip() for part in BARCODE_SEPARATOR.split(parse_code(cell))]
-    barcodes = list(dict.fromkeys(_parse_barcode(part) for part in parts if part))
+    barcodes = list(dict.fromkeys(_clean_barcode(part) for part in parts if part))
     if len(barcodes) > MAX_BARCODES_PER_VARIANT:
         raise CellError("too_many_barcodes", limit=MAX_BARCODES_PER_VARIANT)
     return barcodes
 
 
-def _parse_barcode(text: str) -> str:
+def parse_barcode(cell: Cell) -> str:
+    return _clean_barcode(parse_code(cell))
+
+
+def is_spelling_of_barcode(barcode: str, saved_barcode: str) -> bool:
+    """Tell whether `barcode` is `saved_barcode`, in any form that an export can come back in.
+
+    A spreadsheet drops leading zeros, and `parse_barcodes` splits at separators and joins digits.
+    """
+    if barcode == saved_barcode or get_barcode_key(barcode) == get_barcode_key(saved_barcode):
+        return True
+    parts = BARCODE_SEPARATOR.split(saved_barcode)
+    return barcode.replace(" ", "").lstrip("0") in {
+        part.replace(" ", "").lstrip("0") for part in parts
+    }
+
+
+def _clean_barcode(text: str) -> str:
     if len(text) > MAX_BARCODE_LENGTH:
         raise CellError("too_long", limit=MAX_BARCODE_LENGTH)
     if not SPACED_DIGITS.fullmatch(text):

@@ -7,6 +7,8 @@ from uuid import UUID
 from awning.imports import store_records
 from awning.imports.cells import Cell
 from awning.imports.spreadsheets import write_spreadsheet
+from awning.imports.unit_columns import list_unit_titles
+from awning.products.models import Product
 from awning.stores.models import Store
 from awning.stores.service import get_store
 
@@ -14,8 +16,9 @@ Rows = Iterator[Sequence[Cell | None]]
 
 PRODUCT_TITLES = (
     *("Name", "Size", "Colour", "Barcode", "Category", "Price", "Cost", "Stock", "Unit"),
-    *("Sold by weight", "Scale item code", "Tax rate (%)", "Favourite", "Awning ID"),
+    *("Sold by weight", "Scale item code", "Tax rate (%)", "Favourite"),
 )
+ID_TITLE = "Awning ID"
 MEMBER_TITLES = ("Name", "Phone", "Birthday", "Points", "Balance", "Total spent")
 
 
@@ -27,8 +30,13 @@ def export_records(store_id: UUID, kind: str, file_format: str) -> bytes:
 def _list_product_rows(store: Store) -> Rows:
     category_names = store_records.get_category_names(store.id)
     stock = store_records.get_counted_stock(store.id)
-    yield PRODUCT_TITLES
-    for product in store_records.list_active_products(store.id):
+    products = store_records.list_active_products(store.id)
+    # One empty group shows how to add a unit in the file.
+    unit_group_count = max([1, *(len(product.active_units) for product in products)])
+    unit_titles = list_unit_titles(unit_group_count)
+    yield (*PRODUCT_TITLES, *unit_titles, ID_TITLE)
+    for product in products:
+        unit_cells = _list_unit_cells(store, product, len(unit_titles))
         for variant in product.active_variants:
             yield (
                 product.name,
@@ -44,8 +52,17 @@ def _list_product_rows(store: Store) -> Rows:
                 product.scale_item_code,
                 product.tax_rate.scaleb(2),
                 "Y" if product.is_favorite else "N",
+                *unit_cells,
                 str(variant.id),
             )
+
+
+def _list_unit_cells(store: Store, product: Product, cell_count: int) -> list[Cell | None]:
+    cells: list[Cell | None] = []
+    for unit in product.active_units:
+        price = _convert_amount(store, unit.price)
+        cells += [unit.secondary_unit, Decimal(unit.factor), unit.barcode, price]
+    return cells + [None] * (cell_count - len(cells))
 
 
 def _list_member_rows(store: Store) -> Rows:

@@ -53,13 +53,17 @@ def plan_members(context: OperationContext, store: Store, sheet: Sheet) -> Impor
     for row in plan.rows:
         member = members_by_phone.get(row.phone)
         if member is None:
-            plan.add_creation(partial(_create_member, context, row))
+            plan.steps.append(partial(_create_member, context, row))
+            plan.new_count += 1
             continue
         changes = pick_changed_values(member, {"name": row.name, "birthday": row.birthday})
         plan.add_update([partial(_update_member, context, member, changes)] if changes else [])
         for field_name in ("points", "balance"):
             if getattr(row, field_name) not in (0, getattr(member, field_name)):
                 sheet.add_problem(row.row, field_name, CellError("ledger_kept"), is_skipped=False)
+    if plan.updated_count:
+        # Taking the lock expires the loaded members. One query reloads them, instead of one each.
+        plan.steps.insert(0, partial(list_active_members, store.id))
     return plan
 
 

@@ -9,17 +9,15 @@ Step = Callable[[], object]
 
 @dataclass
 class ImportPlan:
-    """What an import would do. Nothing changes until `steps` run in a write transaction."""
+    """What an import would do. Nothing changes until its steps run."""
 
     rows: Sequence[Any] = ()
+    # These run first, in the same transaction as `steps` but before the store is locked.
+    unlocked_steps: list[Step] = field(default_factory=list)
     steps: list[Step] = field(default_factory=list)
     new_count: int = 0
     updated_count: int = 0
     unchanged_count: int = 0
-
-    def add_creation(self, step: Step) -> None:
-        self.steps.append(step)
-        self.new_count += 1
 
     def add_update(self, steps: list[Step]) -> None:
         """Count one existing record, which is unchanged if it needs no `steps`."""

@@ -1,14 +1,13 @@
 """Collects new products and writes them through COPY, without the per-row cost of the ORM."""
 
+import json
 from collections import defaultdict
 from datetime import timedelta
 from decimal import Decimal
 from itertools import count
-from types import SimpleNamespace
 from typing import Any
 from uuid import UUID, uuid4
 
-from psycopg.types.json import Jsonb
 from sqlalchemy.sql.schema import ColumnDefault
 
 from awning.barcodes import get_barcode_key
@@ -16,118 +15,138 @@ from awning.catalog.copying import copy_rows
 from awning.database import Base
 from awning.extensions import db
 from awning.imports.product_rows import ProductRow
+from awning.imports.serializers import build_serializer
+from awning.imports.unit_columns import UnitValues
 from awning.inventory.models import MoveReason, StockLevel, StockMove
 from awning.inventory.schemas import STOCK_LEVELS
-from awning.products.models import BarcodeKey, Product, Variant
+from awning.products.models import BarcodeKey, Product, UnitConversion, Variant
 from awning.products.schemas import PRODUCTS
 from awning.products.service import get_name_initials
 from awning.revisions import Collection, RevisionCounter, SyncRecord
 from awning.stores.context import OperationContext
 
-# Parents come before their children.
-MODELS = (Product, Variant, BarcodeKey, StockLevel, StockMove, SyncRecord)
-COLLECTIONS_BY_MODEL: dict[type[Base], Collection] = {Product: PRODUCTS, StockLevel: STOCK_LEVELS}
+Record = dict[str, Any]
+
+# These rows are keyed by new ids, so they conflict with no other transaction. Parents come first.
+ID_KEYED_MODELS = (Product, Variant, UnitConversion, StockLevel, StockMove)
+SYNC_COLUMNS = ("store_id", "revision", "collection", "record_id", "body")
 
 
 class ProductBatch:
+    """Rows hold ids as text, which the garbage collector does not track."""
+
     def __init__(self, context: OperationContext) -> None:
         self.context = context
-        self.records: dict[type[Base], list[SimpleNamespace]] = defaultdict(list)
-        self.defaults: dict[type[Base], dict[str, Any]] = {
-            model: _get_column_defaults(model) | {"store_id": context.store_id} for model in MODELS
+        self.defaults: dict[type[Base], Record] = {
+            model: _get_column_defaults(model) | {"store_id": str(context.store_id)}
+            for model in (*ID_KEYED_MODELS, BarcodeKey)
         }
+        self.defaults[StockMove] |= {
+            "reason": MoveReason.ADJUST.value,
+            "adjustment_reason": "opening",
+            "ref_id": str(context.operation_id),
+            "staff_id": str(context.staff_id),
+            "occurred_at": context.occurred_at.isoformat(),
+        }
+        self.rows: dict[type[Base], list[tuple[Any, ...]]] = defaultdict(list)
+        self.sync_rows: list[tuple[str, str, str]] = []
+        self.serializers = {
+            collection.name: build_serializer(collection.schema)
+            for collection in (PRODUCTS, STOCK_LEVELS)
+        }
+        # Consecutive ids share index pages, so PostgreSQL inserts them faster than random ones.
+        self.new_ids = (str(UUID(int=number)) for number in count(uuid4().int))
 
-    def add_product(self, values: dict[str, Any], rows: list[ProductRow]) -> None:
-        # Distinct times keep the file's order, by which a second import tells namesakes apart.
-        time_offset = timedelta(microseconds=len(self.records[Product]))
+    def add_product(self, values: Record, rows: list[ProductRow], units: list[UnitValues]) -> None:
+        # Distinct times keep the file's order, by which a second import matches equal names.
+        time_offset = timedelta(microseconds=len(self.rows[Product]))
         product = self._add_record(
             Product,
-            id=uuid4(),
+            id=next(self.new_ids),
             name_initials=get_name_initials(values["name"]),
             price=rows[0].price or 0,
             created_at=self.context.occurred_at + time_offset,
             **values,
         )
-        product.variants = [self._add_variant(product, *item) for item in enumerate(rows)]
-        product.unit_conversions = []
+        product["variants"] = [self._add_variant(product, *item) for item in enumerate(rows)]
+        product["unit_conversions"] = [self._add_unit(product, unit) for unit in units]
+        self._add_sync_row(PRODUCTS, product)
 
-    def write_records(self) -> None:
-        """Call this inside a write transaction, and schedule a pull hint after its commit."""
-        self._add_sync_records()
-        for model, defaults in self.defaults.items():
-            rows = (
-                [_adapt_value(getattr(record, name)) for name in defaults]
-                for record in self.records[model]
-            )
-            copy_rows(model.__tablename__, defaults, rows)
+    def insert_records(self) -> None:
+        """Write the rows that need no lock."""
+        for model in ID_KEYED_MODELS:
+            self._copy_table(model)
 
-    def _add_record(self, model: type[Base], **values: Any) -> SimpleNamespace:
-        record = SimpleNamespace(**self.defaults[model] | values)
-        self.records[model].append(record)
+    def publish_records(self) -> None:
+        """Write the barcode index and the change log. Call this inside a write transaction."""
+        self._copy_table(BarcodeKey)
+        store_id = self.context.store_id
+        counter = db.session.get_one(RevisionCounter, store_id)
+        # New records cannot conflict, so they skip the upsert of `Collection.publish`.
+        numbered_rows = enumerate(self.sync_rows, start=counter.revision + 1)
+        rows = ((store_id, revision, *row) for revision, row in numbered_rows)
+        copy_rows(SyncRecord.__tablename__, SYNC_COLUMNS, rows)
+        counter.revision += len(self.sync_rows)
+
+    def _copy_table(self, model: type[Base]) -> None:
+        copy_rows(model.__tablename__, self.defaults[model], self.rows[model])
+
+    def _add_record(self, model: type[Base], **values: Any) -> Record:
+        record = self.defaults[model] | values
+        self.rows[model].append(tuple(record.values()))
         return record
 
-    def _add_sync_records(self) -> None:
-        """New records cannot conflict, so they skip the upsert of `Collection.publish`."""
-        counter = db.session.get_one(RevisionCounter, self.context.store_id)
-        revisions = count(counter.revision + 1)
-        for model, collection in COLLECTIONS_BY_MODEL.items():
-            for record in self.records[model]:
-                self._add_record(
-                    SyncRecord,
-                    collection=collection.name,
-                    record_id=record.id,
-                    revision=next(revisions),
-                    body=collection.schema.dump(record),
-                )
-        counter.revision += len(self.records[SyncRecord])
+    def _add_sync_row(self, collection: Collection, record: Record) -> None:
+        body = json.dumps(self.serializers[collection.name](record))
+        self.sync_rows.append((collection.name, record["id"], body))
 
-    def _add_variant(
-        self, product: SimpleNamespace, position: int, row: ProductRow
-    ) -> SimpleNamespace:
-        variant_id = uuid4()
+    def _add_variant(self, product: Record, position: int, row: ProductRow) -> Record:
+        variant_id = next(self.new_ids)
         for key in map(get_barcode_key, row.barcodes):
-            self._add_record(BarcodeKey, key=key, product_id=product.id, variant_id=variant_id)
+            self._add_record(BarcodeKey, key=key, product_id=product["id"], variant_id=variant_id)
         if row.stock is not None:
-            self._add_opening_stock(variant_id, row.stock, product.cost)
-        return self._add_record(
+            self._add_opening_stock(variant_id, row.stock, product["cost"])
+        variant = self._add_record(
             Variant,
             id=variant_id,
-            product_id=product.id,
+            product_id=product["id"],
             position=position,
-            attrs=row.attrs,
+            attrs=json.dumps(row.attrs),
             barcodes=row.barcodes,
-            price=None if row.price == product.price else row.price,
+            price=None if row.price == product["price"] else row.price,
+        )
+        return variant | {"attrs": row.attrs}
+
+    def _add_unit(self, product: Record, unit: UnitValues) -> Record:
+        if unit.barcode:
+            key = get_barcode_key(unit.barcode)
+            self._add_record(BarcodeKey, key=key, product_id=product["id"])
+        return self._add_record(
+            UnitConversion, id=next(self.new_ids), product_id=product["id"], **vars(unit)
         )
 
-    def _add_opening_stock(self, variant_id: UUID, qty: Decimal, unit_cost: Decimal | None) -> None:
+    def _add_opening_stock(self, variant_id: str, qty: Decimal, unit_cost: Decimal | None) -> None:
         time = self.context.occurred_at
-        self._add_record(
+        level = self._add_record(
             StockLevel, id=variant_id, qty=qty, first_stocked_at=time, last_counted_at=time
         )
+        self._add_sync_row(STOCK_LEVELS, level)
         self._add_record(
             StockMove,
-            id=uuid4(),
+            id=next(self.new_ids),
             variant_id=variant_id,
             qty=qty,
             counted_qty=qty,
-            reason=MoveReason.ADJUST.value,
-            adjustment_reason="opening",
-            ref_id=self.context.operation_id,
-            staff_id=self.context.staff_id,
-            occurred_at=time,
             unit_cost=unit_cost,
         )
 
 
-def _get_column_defaults(model: type[Base]) -> dict[str, Any]:
+def _get_column_defaults(model: type[Base]) -> Record:
     """Return the values that the ORM would give the columns, since COPY bypasses it."""
     defaults = dict.fromkeys(model.__table__.columns.keys())
     for column in model.__table__.columns:
         default = column.default
         if isinstance(default, ColumnDefault):
-            defaults[column.name] = default.arg(None) if default.is_callable else default.arg
+            value = default.arg(None) if default.is_callable else default.arg
+            defaults[column.name] = json.dumps(value) if isinstance(value, dict) else value
     return defaults
-
-
-def _adapt_value(value: Any) -> Any:
-    return Jsonb(value) if isinstance(value, dict) else value

@@ -6,9 +6,11 @@ from dataclasses import dataclass, field
 from typing import Any
 
 from awning.barcodes import get_barcode_key
-from awning.imports.cells import CellError, clean_text
+from awning.imports.cells import CellError, get_name_key, is_spelling_of_barcode
 from awning.imports.product_rows import ProductRow
 from awning.imports.sheets import Sheet
+from awning.imports.unit_columns import UnitValues
+from awning.imports.unit_matching import choose_units
 from awning.products.barcode_keys import list_barcode_assignments
 from awning.products.models import Product, Variant
 from awning.products.schemas import MAX_BARCODES_PER_VARIANT, MAX_VARIANTS
@@ -20,10 +22,7 @@ class ProductMatch:
 
     product: Product | None
     rows: list[tuple[ProductRow, Variant | None]] = field(default_factory=list)
-
-
-def get_name_key(name: str) -> str:
-    return clean_text(name).casefold()
+    units: list[UnitValues] = field(default_factory=list)
 
 
 class ProductIndex:
@@ -68,16 +67,18 @@ def match_rows(
         if row.row not in variants_by_row and (variant := _match_name(index, row, rows_by_variant)):
             rows_by_variant[variant] = row
             variants_by_row[row.row] = variant
-    return _group_rows(sheet, index, [(row, variants_by_row.get(row.row)) for row in accepted_rows])
+    pairs = [(row, variants_by_row.get(row.row)) for row in accepted_rows]
+    matches = _group_rows(sheet, index, pairs)
+    if any(row.units for row in accepted_rows):
+        _assign_units(sheet, index, matches)
+    return matches
 
 
 def list_new_barcodes(row: ProductRow, variant: Variant) -> list[str]:
-    """Part of a saved barcode is not new: it has lost leading zeros or was split at a comma."""
-    known_text = " ".join([*variant.barcodes, *map(get_barcode_key, variant.barcodes)])
     return [
         barcode
         for barcode in row.barcodes
-        if barcode not in known_text and get_barcode_key(barcode) not in known_text
+        if not any(is_spelling_of_barcode(barcode, saved) for saved in variant.barcodes)
     ]
 
 
@@ -139,6 +140,16 @@ def _group_rows(
             sheet.add_problem(row.row, "cost", error, is_skipped=False)
         match.rows.append((row, variant))
     return [match for match in matches.values() if match.rows]
+
+
+def _assign_units(sheet: Sheet, index: ProductIndex, matches: list[ProductMatch]) -> None:
+    names_by_key = {key: product.name for key, (product, _) in index.holders_by_key.items()}
+    for match in matches:
+        for row, _ in match.rows:
+            names_by_key.update(dict.fromkeys(map(get_barcode_key, row.barcodes), row.name))
+    for match in matches:
+        if rows := [row for row, _ in match.rows if row.units]:
+            match.units = choose_units(sheet, rows, match.product, names_by_key)
 
 
 def _count_variants(match: ProductMatch) -> int:

@@ -10,31 +10,49 @@ from awning.barcodes import get_barcode_key, is_valid_gtin
 from awning.imports.cells import (
     Cell,
     CellError,
+    parse_barcode,
     parse_barcodes,
     parse_boolean,
     parse_code,
     parse_text,
 )
 from awning.imports.sheets import NumberRule, Parser, Sheet
+from awning.imports.unit_columns import (
+    UNIT_FIELD_GROUPS,
+    UnitFields,
+    UnitValues,
+    build_unit_title_patterns,
+    extract_units,
+    find_unit_problem,
+)
 from awning.limits import MAX_AMOUNT, MAX_NAME_LENGTH, MAX_QTY
 
 OPTION_NUMBERS = (1, 2, 3)
 TITLE_PATTERNS = {
-    "name": ("(product|item)?(name|title)|(商品|产品|货品)?名称|品名", "product|item|description"),
+    "name": (
+        "(product|item|style)?(name|title)|(商品|产品|货品)?名称|品名",
+        "product|item|description",
+    ),
     "price": (
-        "(variant|sales?|selling|retail|unit)?price|(销|零)?售价|价格|单价",
+        "(variant|sales?|selling|retail)?price|(销|零)?售价|价格",
+        "retail|rrp|m?srp|吊牌价|建议零?售价",
+        # Beside one of the above, as on a supplier's list, these hold the cost.
+        "unitprice|单价",
         "defaultprice|price(?!includ|per|level).+",
     ),
     "barcodes": (r"(variant)?barcodes?|(gtin|ean|upc)\d*|(商品|国际)?条形?码", "(variant)?sku"),
     "category": ("(reporting)?category|(商品)?(分类|类别)", "categories|department|(product)?type"),
-    "cost": ("(unit|defaultunit)?cost(price|peritem)?|purchaseprice|进货?价|成本价?",),
+    "cost": (
+        "(unit|defaultunit)?cost(price|peritem)?|purchaseprice|进货?价|成本价?",
+        "(wholesale|trade)(price)?|批发价|供货价",
+    ),
     "stock": (
         "(in)?stock|(stock|variantinventory|inventory)?(qty|quantity)|onhand|库存数?量?|数量",
         "currentquantity.*",
     ),
     "main_unit": ("(main)?unit|主?单位",),
     "size": ("size|尺码|尺寸",),
-    "color": ("colou?r|颜色",),
+    "color": ("colou?r(name|way)?|颜色",),
     "weighed": ("soldbyweight|weighed|(是否)?称重",),
     "scale_item_code": ("scaleitemcode|plu|秤码",),
     "tax_rate": ("(tax|vat)rate|税率",),
@@ -47,6 +65,7 @@ TITLE_PATTERNS = {
         for number in OPTION_NUMBERS
         for part in ("name", "value")
     },
+    **build_unit_title_patterns(),
     "variant_id": ("awningid",),
 }
 REQUIRED_FIELDS = ("name", "price")
@@ -66,6 +85,7 @@ class ProductRow:
     row: int
     name: str
     attrs: dict[str, str]
+    units: list[UnitValues]
     barcodes: list[str] = field(default_factory=list)
     price: int | None = None
     cost: Decimal | None = None
@@ -85,7 +105,8 @@ class ProductRow:
 
 
 def read_product_rows(sheet: Sheet, currency_decimals: int) -> list[ProductRow]:
-    parsed_rows = list(sheet.parse_rows(_build_parsers(sheet, currency_decimals)))
+    unit_groups = [fields for fields in UNIT_FIELD_GROUPS if sheet.columns.keys() & fields]
+    parsed_rows = list(sheet.parse_rows(_build_parsers(sheet, currency_decimals, unit_groups)))
     inherited_values = _collect_inherited_values(sheet)
     variations_by_name = defaultdict(set)
     for _, values in parsed_rows:
@@ -104,19 +125,28 @@ def read_product_rows(sheet: Sheet, currency_decimals: int) -> list[ProductRow]:
             sheet.add_problem(row_number, "price", CellError("missing_value"))
         elif values.pop("is_archived", False):
             sheet.add_problem(row_number, "is_archived", CellError("archived"))
+        elif problem := find_unit_problem(values, unit_groups):
+            field_name, code = problem
+            sheet.add_problem(row_number, field_name, CellError(code))
         else:
             attrs = _extract_attrs(values, len(variations_by_name[values["name"]]) > 1)
-            rows.append(ProductRow(row=row_number, attrs=attrs, **values))
-            _restore_leading_zero(sheet, rows[-1])
+            units = extract_units(values, unit_groups)
+            rows.append(ProductRow(row=row_number, attrs=attrs, units=units, **values))
+            _restore_leading_zeros(sheet, rows[-1])
     return _remove_duplicates(sheet, rows)
 
 
-def _build_parsers(sheet: Sheet, currency_decimals: int) -> dict[str, Parser]:
+def _build_parsers(
+    sheet: Sheet, currency_decimals: int, unit_groups: list[UnitFields]
+) -> dict[str, Parser]:
+    price_rule = NumberRule(MAX_AMOUNT, exponent=currency_decimals)
     number_rules = {
-        "price": NumberRule(MAX_AMOUNT, exponent=currency_decimals),
+        "price": price_rule,
         "cost": NumberRule(MAX_AMOUNT, exponent=currency_decimals, max_places=4),
         "stock": NumberRule(MAX_QTY, minimum=-MAX_QTY, max_places=3),
         "tax_rate": NumberRule(1, exponent=-2, max_places=6),
+        **{fields.price: price_rule for fields in unit_groups},
+        **{fields.factor: NumberRule(MAX_QTY) for fields in unit_groups},
     }
     number_parsers = sheet.build_number_parsers(number_rules)
 
@@ -132,6 +162,7 @@ def _build_parsers(sheet: Sheet, currency_decimals: int) -> dict[str, Parser]:
         **dict.fromkeys(TITLE_PATTERNS, parse_text),
         **dict.fromkeys(("weighed", "is_favorite", "is_archived"), parse_boolean),
         **number_parsers,
+        **{fields.barcode: parse_barcode for fields in unit_groups},
         "price": parse_price,
         "barcodes": parse_barcodes,
         "category": parse_category,
@@ -169,13 +200,20 @@ def _extract_attrs(values: dict[str, Any], has_variations: bool) -> dict[str, st
     return attrs or ({"size": variation} if variation and has_variations else {})
 
 
-def _restore_leading_zero(sheet: Sheet, row: ProductRow) -> None:
-    """Repair a UPC-A that a spreadsheet read as a number. Awning's own export needs no repair."""
-    for index, barcode in enumerate(row.barcodes):
-        if len(barcode) in (10, 11) and not row.variant_id and is_valid_gtin(barcode.zfill(12)):
-            row.barcodes[index] = barcode.zfill(12)
-            error = CellError("leading_zero_restored", barcode=row.barcodes[index])
-            sheet.add_problem(row.row, "barcodes", error, is_skipped=False)
+def _restore_leading_zeros(sheet: Sheet, row: ProductRow) -> None:
+    """Repair each UPC-A that a spreadsheet read as a number. Awning's own export needs none."""
+
+    def restore_barcode(barcode: str, field_name: str) -> str:
+        upc_a = barcode.zfill(12)
+        if len(barcode) not in (10, 11) or row.variant_id or not is_valid_gtin(upc_a):
+            return barcode
+        error = CellError("leading_zero_restored", value=barcode, barcode=upc_a)
+        sheet.add_problem(row.row, field_name, error, is_skipped=False)
+        return upc_a
+
+    row.barcodes = [restore_barcode(barcode, "barcodes") for barcode in row.barcodes]
+    for unit in row.units:
+        unit.barcode = unit.barcode and restore_barcode(unit.barcode, "")
 
 
 def _remove_duplicates(sheet: Sheet, rows: list[ProductRow]) -> list[ProductRow]:

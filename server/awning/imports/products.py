@@ -7,16 +7,18 @@ from uuid import UUID, uuid4
 
 from awning.extensions import db
 from awning.imports import store_records
-from awning.imports.cells import clean_text
+from awning.imports.cells import clean_text, get_name_key
 from awning.imports.plans import ImportPlan, Step, pick_changed_values
 from awning.imports.product_batch import ProductBatch
-from awning.imports.product_matching import get_name_key, list_new_barcodes, match_rows
+from awning.imports.product_matching import ProductMatch, list_new_barcodes, match_rows
 from awning.imports.product_rows import ProductRow, read_product_rows
 from awning.imports.sheets import Sheet
+from awning.imports.unit_columns import UnitValues
+from awning.imports.unit_matching import find_saved_unit
 from awning.inventory.ledger import record_counts
 from awning.limits import MAX_LINES
 from awning.products.barcode_keys import index_barcodes
-from awning.products.models import Product, Variant
+from awning.products.models import Product, UnitConversion, Variant
 from awning.products.operations import category_editor
 from awning.products.service import apply_product_fields
 from awning.stores.context import OperationContext
@@ -40,12 +42,14 @@ def plan_products(context: OperationContext, store: Store, sheet: Sheet) -> Impo
     planner = ProductPlanner(context)
     for match in matches:
         if match.product:
-            planner.plan_update(match.product, match.rows)
+            planner.plan_update(match.product, match)
         else:
-            planner.plan_creation([row for row, _ in match.rows])
-    planner.plan.rows = [row for match in matches for row, _ in match.rows]
-    planner.plan.steps.append(planner.write_batches)
-    return planner.plan
+            planner.plan_creation(match)
+    plan = planner.plan
+    plan.rows = [row for match in matches for row, _ in match.rows]
+    plan.unlocked_steps.append(planner.batch.insert_records)
+    plan.steps = [planner.reload_updated_products, *plan.steps, planner.write_batches]
+    return plan
 
 
 class ProductPlanner:
@@ -53,6 +57,7 @@ class ProductPlanner:
         self.context = context
         self.plan = ImportPlan()
         self.batch = ProductBatch(context)
+        self.updated_product_ids: list[UUID] = []
         self.counted_quantities: list[tuple[Variant, Decimal]] = []
         self.saved_stock = store_records.get_counted_stock(context.store_id)
         self.category_ids = {
@@ -60,13 +65,16 @@ class ProductPlanner:
             for category_id, name in store_records.get_category_names(context.store_id).items()
         }
 
-    def plan_creation(self, rows: list[ProductRow]) -> None:
+    def plan_creation(self, match: ProductMatch) -> None:
+        rows = [row for row, _ in match.rows]
         values = self._get_product_values(rows[0])
         if rows[0].weighed:
             values.setdefault("main_unit", "kg")
-        self.plan.add_creation(partial(self.batch.add_product, values, rows))
+        self.plan.unlocked_steps.append(partial(self.batch.add_product, values, rows, match.units))
+        self.plan.new_count += 1
 
-    def plan_update(self, product: Product, rows: list[tuple[ProductRow, Variant | None]]) -> None:
+    def plan_update(self, product: Product, match: ProductMatch) -> None:
+        rows = match.rows
         values = self._get_product_values(rows[0][0])
         values["price"] = _choose_product_price(product, rows)
         steps = [
@@ -74,14 +82,20 @@ class ProductPlanner:
             for row, variant in rows
             for step in self._plan_variant(product, values["price"], row, variant)
         ]
+        steps += [step for unit in match.units for step in self._plan_unit(product, unit)]
         changes = pick_changed_values(product, values)
         if changes or steps:
+            self.updated_product_ids.append(product.id)
             steps.append(partial(apply_product_fields, self.context, product, changes))
         self.plan.add_update(steps)
 
+    def reload_updated_products(self) -> None:
+        """Taking the lock expires the loaded products, which would each reload by themselves."""
+        store_records.list_active_products(self.context.store_id, self.updated_product_ids)
+
     def write_batches(self) -> None:
         db.session.flush()
-        self.batch.write_records()
+        self.batch.publish_records()
         for start in range(0, len(self.counted_quantities), MAX_LINES):
             record_counts(self.context, dict(self.counted_quantities[start : start + MAX_LINES]))
 
@@ -104,6 +118,21 @@ class ProductPlanner:
             steps.append(partial(index_barcodes, product))
         if row.stock is not None and row.stock != self.saved_stock.get(variant.id):
             steps.append(partial(self.counted_quantities.append, (variant, row.stock)))
+        return steps
+
+    def _plan_unit(self, product: Product, values: UnitValues) -> list[Step]:
+        steps: list[Step] = []
+        unit = find_saved_unit(product, values)
+        if unit is None:
+            unit = UnitConversion(id=uuid4(), secondary_unit=values.secondary_unit)
+            steps.append(partial(_append_unit, product, unit))
+        changes = pick_changed_values(
+            unit, {"factor": values.factor, "barcode": values.barcode, "price": values.price}
+        )
+        if changes:
+            steps.append(partial(unit.apply_fields, changes, self.context.occurred_at))
+        if "barcode" in changes:
+            steps.append(partial(index_barcodes, product))
         return steps
 
     def _get_product_values(self, row: ProductRow) -> dict[str, Any]:
@@ -135,3 +164,7 @@ def _choose_product_price(product: Product, rows: list[tuple[ProductRow, Variant
 def _append_variant(product: Product, variant: Variant) -> None:
     variant.position = len(product.variants)
     product.variants.append(variant)
+
+
+def _append_unit(product: Product, unit: UnitConversion) -> None:
+    product.unit_conversions.append(unit)

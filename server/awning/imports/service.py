@@ -10,8 +10,10 @@ from awning.imports.product_matching import match_rows
 from awning.imports.products import plan_products
 from awning.imports.sheets import Problem, Sheet, Upload
 from awning.imports.tables import TitlePatterns
-from awning.live_updates import schedule_pull_hint
-from awning.revisions import write_transaction
+from awning.imports.transactions import commit_plan
+from awning.members.schemas import MEMBERS
+from awning.products.schemas import CATEGORIES, PRODUCTS
+from awning.revisions import Collection
 from awning.stores.context import OWNER_ROLES, STOCK_ROLES, OperationContext
 from awning.stores.models import Role, Store
 from awning.stores.service import get_store
@@ -26,14 +28,24 @@ class Importer:
     patterns: TitlePatterns
     required_fields: Sequence[str]
     build_plan: Callable[[OperationContext, Store, Sheet], ImportPlan]
+    # A plan is stale once a record of one of these changes.
+    collections: Sequence[Collection]
 
 
 IMPORTERS = {
     "products": Importer(
-        STOCK_ROLES, product_rows.TITLE_PATTERNS, product_rows.REQUIRED_FIELDS, plan_products
+        STOCK_ROLES,
+        product_rows.TITLE_PATTERNS,
+        product_rows.REQUIRED_FIELDS,
+        plan_products,
+        (PRODUCTS, CATEGORIES),
     ),
     "members": Importer(
-        OWNER_ROLES, members.TITLE_PATTERNS, members.REQUIRED_FIELDS, members.plan_members
+        OWNER_ROLES,
+        members.TITLE_PATTERNS,
+        members.REQUIRED_FIELDS,
+        members.plan_members,
+        (MEMBERS,),
     ),
 }
 
@@ -53,11 +65,13 @@ def run_import(context: OperationContext, kind: str, upload: Upload) -> dict[str
     importer = IMPORTERS[kind]
     check_role(context.role, importer.roles)
     sheet = _read_complete_sheet(importer, upload)
-    with write_transaction(context.store_id):
-        plan = importer.build_plan(context, get_store(context.store_id), sheet)
-        for run_step in plan.steps:
-            run_step()
-    schedule_pull_hint(context.store_id)
+
+    def build_plan() -> ImportPlan:
+        # A second plan reports the same problems again.
+        sheet.problems.clear()
+        return importer.build_plan(context, get_store(context.store_id), sheet)
+
+    plan = commit_plan(context.store_id, build_plan, importer.collections)
     return _build_report(importer, sheet, plan)
 
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, literal, select
 from sqlalchemy.orm import subqueryload
 
 from awning.extensions import db
@@ -13,13 +13,15 @@ from awning.members.models import Member
 from awning.products.models import Category, Product
 
 
-def list_active_products(store_id: UUID) -> Sequence[Product]:
+def list_active_products(store_id: UUID, ids: list[UUID] | None = None) -> Sequence[Product]:
     query = (
         select(Product)
         .filter_by(store_id=store_id, is_archived=False, merged_into_id=None)
         .options(subqueryload(Product.variants), subqueryload(Product.unit_conversions))
         .order_by(Product.created_at, Product.id)
     )
+    if ids is not None:
+        query = query.where(Product.id == any_(literal(ids, ARRAY(Uuid))))
     return db.session.scalars(query).all()
 
 

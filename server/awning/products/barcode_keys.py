@@ -52,9 +52,7 @@ def list_barcode_assignments(product: Product) -> list[tuple[str, UUID | None]]:
     assignments: list[tuple[str, UUID | None]] = []
     for variant in product.active_variants:
         assignments += [(barcode, variant.id) for barcode in variant.barcodes]
-    for unit in product.unit_conversions:
-        if unit.barcode and not unit.is_archived:
-            assignments.append((unit.barcode, None))
+    assignments += [(unit.barcode, None) for unit in product.active_units if unit.barcode]
     return assignments
 
 

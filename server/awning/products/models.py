@@ -59,6 +59,10 @@ class Product(StoreRecord, LastWriteWins):
     def active_variants(self) -> list["Variant"]:
         return [variant for variant in self.variants if not variant.is_archived]
 
+    @property
+    def active_units(self) -> list["UnitConversion"]:
+        return [unit for unit in self.unit_conversions if not unit.is_archived]
+
 
 class Variant(StoreRecord, LastWriteWins):
     __tablename__ = "variants"

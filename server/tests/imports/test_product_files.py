@@ -142,6 +142,17 @@ def test_square_category_loses_its_token():
     assert list_values(preview, "category") == [("Drinks",)]
 
 
+@pytest.mark.parametrize("titles", ["Style name,Wholesale,RRP", "品名,批发价,吊牌价"])
+def test_supplier_titles_give_cost_and_price(titles):
+    assert list_values(preview_file(f"{titles}\nTee,6,14"), "cost", "price") == [(600, 1400)]
+
+
+def test_retail_price_wins_over_a_supplier_unit_price():
+    preview = preview_file("Item,Unit price,Retail price\nTee,6,14")
+
+    assert list_values(preview, "price") == [(1400,)]
+
+
 def test_loyverse_variable_price_is_zero():
     preview = preview_file("Name,Cost,Price [Main],In stock [Main]\nMisc,0.00,variable,8.000")
 

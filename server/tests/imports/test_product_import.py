@@ -59,6 +59,18 @@ def test_register_that_is_up_to_date_pulls_the_new_records(owner, post_file):
     assert counts == {"products": 4, "stockLevels": 3, "categories": 2}
 
 
+def test_imported_records_equal_those_that_an_edit_publishes(owner, post_file):
+    post_file(
+        "Name,Size,Barcode,Category,Price,Stock,Tax rate,Bigger unit,Bigger unit holds\n"
+        f"绿茶,S,{BARCODE},Drinks,2.50,8,5,box,12"
+    )
+    [product] = owner.pull("products")
+
+    owner.apply("product.save", {"id": product["id"]})
+
+    assert owner.pull("products") == [product]
+
+
 def test_second_import_changes_nothing(owner, post_file):
     post_file(PRODUCT_LIST)
     cursor = owner.get("/sync").json["cursor"]
@@ -75,6 +87,14 @@ def test_known_barcode_updates_its_product(owner, post_file):
 
     assert [(item["name"], item["price"]) for item in owner.pull("products")] == [("Tea", 300)]
     assert owner.get_stock(product) == 6
+
+
+def test_barcode_that_is_a_substring_of_a_saved_one_is_added(owner, post_file):
+    owner.create_product(barcodes=["TEE-S-RED"])
+
+    post_file("Name,Price,Barcode\nTee,14,TEE-S-RED | TEE-S")
+
+    assert owner.pull("products")[0]["variants"][0]["barcodes"] == ["TEE-S-RED", "TEE-S"]
 
 
 def test_new_size_joins_its_product(owner, post_file):
@@ -115,14 +135,15 @@ def test_chosen_columns_replace_the_recognised_ones(post_file):
     assert (report["rows"][0]["name"], report["rows"][0]["price"]) == ("Tee", 200)
 
 
-def test_failure_saves_no_row(owner, post_file, monkeypatch):
-    write_records = ProductBatch.write_records
+@pytest.mark.parametrize("method_name", ["insert_records", "publish_records"])
+def test_failure_saves_no_row(owner, post_file, monkeypatch, method_name):
+    write_records = getattr(ProductBatch, method_name)
 
     def fail_after_writing(batch):
         write_records(batch)
         raise RuntimeError("injected failure")
 
-    monkeypatch.setattr(ProductBatch, "write_records", fail_after_writing)
+    monkeypatch.setattr(ProductBatch, method_name, fail_after_writing)
 
     post_file(PRODUCT_LIST)
 

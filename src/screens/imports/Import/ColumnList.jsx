@@ -7,6 +7,7 @@ import Pill from "../../../components/atoms/Pill/Pill";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
 import OptionSheet from "../../../components/molecules/OptionSheet/OptionSheet";
 import Section from "../../../components/molecules/Section/Section";
+import { getFieldLabel, listOfferedFields } from "./importFields";
 
 /** The file's columns and their fields. `onChange` receives every column's field, "" if unused. */
 export default function ColumnList({ report, isDisabled, onChange }) {
@@ -20,7 +21,6 @@ export default function ColumnList({ report, isDisabled, onChange }) {
   }));
   const shownColumns = columns.filter(({ field }) => field || isExpanded);
   const hiddenCount = columns.length - shownColumns.length;
-  const getFieldLabel = (field) => t(field ? `imports.fields.${field}` : "imports.unused");
 
   function assignField(newField) {
     const fields = columns.map(({ field }) => (field === newField ? "" : field));
@@ -41,7 +41,7 @@ export default function ColumnList({ report, isDisabled, onChange }) {
             badge={
               <Pill
                 tone={column.field ? "brand" : "secondary"}
-                label={getFieldLabel(column.field)}
+                label={getFieldLabel(t, column.field)}
               />
             }
             isDisabled={isDisabled}
@@ -60,9 +60,9 @@ export default function ColumnList({ report, isDisabled, onChange }) {
       {openColumn && (
         <OptionSheet
           title={t("imports.chooseField", { title: openColumn.title })}
-          options={["", ...report.availableFields].map((value) => ({
+          options={["", ...listOfferedFields(report)].map((value) => ({
             value,
-            label: getFieldLabel(value),
+            label: getFieldLabel(t, value),
           }))}
           value={openColumn.field}
           onChange={assignField}
