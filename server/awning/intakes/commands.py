@@ -22,7 +22,7 @@ def print_note_lines(files: tuple[IO[bytes], ...]) -> None:
         raise click.ClickException(f"{error.code}: {error.message}") from None
     lines = [
         {
-            "name": line.name,
+            "name": " ".join(filter(None, (line.name, line.size))),
             "qty": line.qty,
             "unit": line.unit,
             "cost": line.cost,

@@ -11,12 +11,14 @@ from sqlalchemy import select
 from awning.barcodes import get_barcode_key
 from awning.extensions import db
 from awning.intakes.models import ProductAlias, Supplier
+from awning.intakes.recognition.descriptions import CHINESE_SPACE_PATTERN
 from awning.intakes.recognition.figures import LineFlag
 from awning.intakes.recognition.note import NoteLine
-from awning.products.models import BarcodeKey, Product
+from awning.products.models import BarcodeKey, Product, Variant
 from awning.records import find_record, get_record
 from awning.stores.context import OperationContext, Payload
 
+EXACT_SCORE = 100
 MIN_NAME_SCORE = 68
 MIN_SUPPLIER_SCORE = 88
 
@@ -44,16 +46,13 @@ def find_supplier_id(store_id: UUID, heading: str) -> UUID | None:
 def match_lines(
     store_id: UUID, supplier_id: UUID | None, lines: Sequence[NoteLine]
 ) -> list[Payload]:
-    query = select(Product.id, Product.name).filter_by(
-        store_id=store_id, is_archived=False, merged_into_id=None
-    )
-    names = {product_id: default_process(name) for product_id, name in db.session.execute(query)}
+    product_ids = _index_product_names(store_id)
     matched_lines = []
     for line in lines:
         match = (
             _match_barcode(store_id, line)
             or _match_alias(store_id, supplier_id, line)
-            or _match_name(names, line)
+            or _match_name(product_ids, line)
         )
         flags = line.flags + ([LineFlag.SIMILAR_NAME] if match.is_uncertain else [])
         matched_lines.append({**vars(line), **vars(match), "flags": flags})
@@ -90,7 +89,7 @@ def _match_barcode(store_id: UUID, line: NoteLine) -> Match | None:
         return None
     factors = (
         unit.factor
-        for unit in get_record(Product, store_id, holder.product_id).unit_conversions
+        for unit in get_record(Product, store_id, holder.product_id).active_units
         if unit.barcode and get_barcode_key(unit.barcode) == holder.key
     )
     return Match(holder.product_id, holder.variant_id, next(factors, None))
@@ -115,11 +114,36 @@ def _match_alias(store_id: UUID, supplier_id: UUID | None, line: NoteLine) -> Ma
     )
 
 
-def _match_name(names: dict[UUID, str], line: NoteLine) -> Match:
+def _index_product_names(store_id: UUID) -> dict[str, UUID]:
+    """Map each product's name, alone and followed by a variant's colour and size, to its id."""
+    query = (
+        select(Product.id, Product.name, Variant.attrs)
+        .join(Product.variants)
+        .where(Product.store_id == store_id, Product.merged_into_id.is_(None))
+        .where(~Product.is_archived, ~Variant.is_archived)
+    )
+    product_ids: dict[str, UUID] = {}
+    for product_id, name, attrs in db.session.execute(query):
+        product_ids[_normalize_name(name)] = product_id
+        color, size = attrs.get("color", ""), attrs.get("size", "")
+        for options in (color, size, f"{color} {size}") if attrs else ():
+            product_ids.setdefault(_normalize_name(f"{name} {options}"), product_id)
+    return product_ids
+
+
+def _normalize_name(name: str) -> str:
+    return CHINESE_SPACE_PATTERN.sub("", " ".join(default_process(name).split()))
+
+
+def _match_name(product_ids: dict[str, UUID], line: NoteLine) -> Match:
     result = process.extractOne(
-        default_process(line.name), names, scorer=fuzz.token_sort_ratio, score_cutoff=MIN_NAME_SCORE
+        _normalize_name(line.name),
+        product_ids.keys(),
+        scorer=fuzz.token_sort_ratio,
+        score_cutoff=MIN_NAME_SCORE,
     )
     if result is None or not line.name:
         return Match()
-    name, _score, product_id = result
-    return Match(product_id, is_uncertain=_normalize_wording(name) != _normalize_wording(line.name))
+    name, score, _index = result
+    is_exact = score == EXACT_SCORE or _normalize_wording(name) == _normalize_wording(line.name)
+    return Match(product_ids[name], is_uncertain=not is_exact)

@@ -65,6 +65,7 @@ class IntakeLineSchema(CamelCaseSchema):
     variant_id = fields.UUID(allow_none=True)
     factor = fields.Integer(allow_none=True)
     code = fields.String(allow_none=True)
+    size = fields.String(allow_none=True)
     flags = fields.List(fields.Enum(LineFlag, by_value=True))
     allocations = fields.List(fields.Nested(VariantQuantitySchema))
 

@@ -1,4 +1,4 @@
-"""The life of a photographed note, from its upload until it is confirmed or discarded."""
+"""The status transitions of a photo intake, from its upload to its confirmation or deletion."""
 
 from collections.abc import Iterable, Sequence
 from datetime import timedelta

@@ -88,6 +88,23 @@ def test_similar_name_is_matched_with_a_flag(owner, upload_note):
     assert (line["productId"], line["flags"]) == (coffee["id"], ["similarName"])
 
 
+@pytest.mark.parametrize(
+    ("name", "color", "note_name"),
+    [
+        ("Tee", "Navy blue", "TEE Navy Blue"),
+        ("Tee", "Navy", "Tee M/Navy"),
+        ("衬衫", "白色", "衬衫白色"),
+    ],
+)
+def test_name_with_a_variant_colour_is_an_exact_match(owner, upload_note, name, color, note_name):
+    variants = [{"id": generate_id(), "attrs": {"size": "M", "color": color}}]
+    product = owner.create_product(name=name, variants=variants)
+
+    [line] = upload_note(note_name)["lines"]
+
+    assert (line["productId"], line["flags"]) == (product["id"], [])
+
+
 def test_product_of_another_store_is_not_matched(other_owner, upload_note):
     other_owner.create_product(name="Tea")
 

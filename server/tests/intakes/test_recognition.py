@@ -13,7 +13,7 @@ from awning.intakes.pages import decode_pages
 from awning.intakes.recognition.pipeline import recognise_note
 from dev.notes.camera import photograph_page
 from dev.notes.drawing import ExpectedLine, draw_note
-from dev.notes.layouts import TUNING_LAYOUTS
+from dev.notes.layouts import TUNING_LAYOUTS, Layout
 
 LINES = [
     ExpectedLine("Ground Coffee", Decimal(6), 520),
@@ -32,6 +32,19 @@ def test_skewed_photo_is_read_any_way_up(quarter_turn_count):
     photo = photograph_page(PAGE, Random(1), quarter_turn_count)
 
     assert read_figures(photo) == [(6, 520), (9, 185)]
+
+
+def test_photo_with_size_columns_gives_a_line_per_size():
+    layout = Layout(
+        "Description|{name}|10|l;S|1|3|m;M|3|3|m;L||3|m;XL|2|3|m;Total|{qty}|4|m;"
+        "Price|{cost}|5|r;Amount|{amount}|6|r",
+        is_ruled=True,
+    )
+    photo = photograph_page(draw_note(layout, [ExpectedLine("Tee", Decimal(6), 520)]), Random(1))
+
+    note = recognise_note(decode_pages([BytesIO(photo)]), 2)
+
+    assert [(line.size, line.qty) for line in note.lines] == [("S", 1), ("M", 3), ("XL", 2)]
 
 
 def test_pdf_gives_the_lines_of_every_page():

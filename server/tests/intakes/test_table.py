@@ -1,6 +1,5 @@
 """The table reader, on words laid out as fixed-width text."""
 
-import re
 from decimal import Decimal
 
 import pytest
@@ -8,23 +7,11 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from awning.intakes.recognition.note import build_note
-from awning.intakes.recognition.rows import Word
 from awning.intakes.recognition.table import read_table
+from tests.note_words import lay_out_words, read_note
 
 HEADER = "Description           Qty    Price    Amount"
 TEA = "Tea                     2     1.50      3.00"
-
-
-def lay_out_words(rows):
-    return [
-        Word(match.start() * 18, match.end() * 18, match[0], index * 44, 40, 1.0)
-        for index, row in enumerate(rows)
-        for match in re.finditer(r"\S+", row)
-    ]
-
-
-def read_note(*rows, currency_decimals=2):
-    return build_note([read_table(lay_out_words(rows))], currency_decimals)
 
 
 def read_lines(*rows):

@@ -35,6 +35,8 @@ class Description:
     name: str
     unit: str | None
     code: str | None
+    # The label of the line's size column, on a note that has them.
+    size: str | None = None
 
 
 def attach_text_rows(items: list[Item], text_rows: list[Row], header: Header) -> None:

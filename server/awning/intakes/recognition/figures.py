@@ -45,7 +45,7 @@ def read_figures(row: Row, cells: Cells, columns: Columns) -> Figures:
     elif qty and amount:
         figures = Figures(qty, amount / qty, amount, [LineFlag.COST_DERIVED])
     elif amount and qty is None:
-        # Till slips print no quantity for a single unit.
+        # Register receipts print no quantity for a single unit.
         figures = Figures(Decimal(1), amount, amount, [LineFlag.QTY_DERIVED])
     elif len(cells) < len(columns):
         figures.flags.append(LineFlag.CELL_MISSING)

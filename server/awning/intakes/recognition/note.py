@@ -18,6 +18,7 @@ class NoteLine:
     cost: Decimal | None
     amount: int | None
     flags: list[LineFlag]
+    size: str | None = None
 
 
 @dataclass(frozen=True)

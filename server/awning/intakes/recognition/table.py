@@ -1,7 +1,7 @@
 """Reads the table of goods from the words of one page."""
 
 import re
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from decimal import Decimal
 from statistics import fmean
 
@@ -23,6 +23,7 @@ from awning.intakes.recognition.deskewing import deskew_by_header
 from awning.intakes.recognition.figures import Figures, LineFlag, read_figures
 from awning.intakes.recognition.headers import find_header
 from awning.intakes.recognition.rows import Row, Word, group_rows
+from awning.intakes.recognition.sizes import SizeRun, collapse_size_columns
 from awning.intakes.recognition.vocabulary import (
     NOTE_TITLE_PATTERN,
     SUMMARY_PATTERN,
@@ -62,7 +63,7 @@ def _score_table(table: Table) -> tuple[int, int]:
 
 def _read_rows(rows: list[Row]) -> Table:
     merge_split_figures(rows)
-    header = find_header(rows)
+    header, size_runs = collapse_size_columns(rows, find_header(rows))
     body = [row for row in rows[header.body_index :] if not _is_summary_row(row)]
     total_rows = [row for row in rows[header.body_index :] if _is_total_row(row)]
     columns = locate_columns(body, header)
@@ -82,16 +83,38 @@ def _read_rows(rows: list[Row]) -> Table:
     text_rows = [row for row in body if row not in item_rows and not LABEL_PATTERN.match(row.text)]
     ends = [row.middle for row in total_rows if row.middle > item_rows[-1].middle]
     attach_text_rows(items, [row for row in text_rows if not ends or row.middle < ends[0]], header)
-    lines = list(zip(describe_items(items, header), figures, strict=True))
-    for description, line_figures in lines:
+    lines = []
+    descriptions = describe_items(items, header)
+    for row, description, line_figures in zip(item_rows, descriptions, figures, strict=True):
         if not description.name:
             line_figures.flags.append(LineFlag.NAME_MISSING)
+        lines += _split_by_size(description, line_figures, size_runs.get(row))
     totals = [row.numbers[-1].value for row in total_rows if row.numbers]
     return Table(
         lines,
         totals=[total for total in totals if 0 < total < MAX_CELL_VALUE],
         heading=" ".join(row.text for row in rows[: rows.index(item_rows[0])]),
     )
+
+
+def _split_by_size(
+    description: Description, figures: Figures, size_run: SizeRun | None
+) -> list[tuple[Description, Figures]]:
+    """Return a line per size, or the whole line if a size cell may have been misread."""
+    quantities = size_run.quantities if size_run else {}
+    is_consistent = LineFlag.AMOUNT_MISMATCH not in figures.flags
+    if not (size_run and quantities and is_consistent and sum(quantities.values()) == figures.qty):
+        return [(description, figures)]
+    is_sum_checked = size_run.is_total_printed or figures.is_verified
+    flags = figures.flags or ([] if is_sum_checked else [LineFlag.LOW_CONFIDENCE])
+    unit_amount = figures.amount and figures.amount / sum(quantities.values())
+    return [
+        (
+            replace(description, size=size),
+            replace(figures, qty=qty, amount=unit_amount and unit_amount * qty, flags=flags),
+        )
+        for size, qty in quantities.items()
+    ]
 
 
 def _is_summary_row(row: Row) -> bool:
