@@ -10,6 +10,8 @@ function createScreenProject(platform) {
     roots: ["<rootDir>/src"],
     testMatch: ["**/*.test.jsx"],
     setupFilesAfterEnv: ["<rootDir>/test/setUpScreens.js"],
+    // A real timer can fire between two `act` scopes, or outlive its test and block the worker's exit.
+    fakeTimers: { enableGlobally: true, doNotFake: ["nextTick", "queueMicrotask"] },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace("(?!(", `(?!(${ESM_PACKAGES.join("|")}|`),
     ),

@@ -1,12 +1,8 @@
-import { setTimeout as wait } from "node:timers/promises";
-
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import App from "../src/App";
 import { createDevice, createServer, signInDevice } from "./device";
-
-const TAB_TIMER_MS = 35;
 
 /**
  * Renders the whole app against a fake server, signed in as `role`, at the deep link `path`.
@@ -18,35 +14,39 @@ export async function renderApp({ path = "", role, ...options } = {}) {
   await renderDevice(device, path);
   return {
     ...device,
-    setOnline: (isOnline) => act(async () => device.setOnline(isOnline)),
-    scanCode: (code) => act(async () => device.services.scanner.emitScan(code)),
+    setOnline: (isOnline) => performAction(() => device.setOnline(isOnline)),
+    scanCode: (code) => performAction(() => device.services.scanner.emitScan(code)),
   };
 }
 
 export async function renderDevice(device, path = "") {
   Linking.getInitialURL.mockResolvedValue(`awning://${path}`);
   render(<App services={device.services} />);
-  await act(async () => {});
+  await advanceTime(0);
   await screen.findAllByRole("heading");
-  await waitForTabTransition();
+  await advanceTime(0);
 }
 
-/** The tab navigator sets state after two chained timers: its animation's, then one of 32 ms. */
-async function waitForTabTransition() {
-  await act(() => wait(TAB_TIMER_MS));
-  await act(() => wait(TAB_TIMER_MS));
+/** Runs the fake timers that are due within `durationMs`, and the promises that they resolve. */
+export function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Calls `action` and renders what follows without delay. Its own promise may await a dialog. */
+async function performAction(action) {
+  await act(async () => {
+    action();
+  });
+  await advanceTime(0);
 }
 
 /** Presses the frontmost control named `name`: a sheet's comes after the screen's. */
 export async function pressButton(name, role = "button") {
   const controls = await screen.findAllByRole(role, { name });
-  // The handler's own promise may wait for a dialog, so it is not returned.
-  await act(async () => {
-    fireEvent.press(controls.at(-1));
-  });
+  await performAction(() => fireEvent.press(controls.at(-1)));
 }
 
 export async function fillField(label, text) {
   const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  await performAction(() => fireEvent.changeText(field, text));
 }

@@ -22,7 +22,6 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
 }));
-jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => "Swipeable");
 jest.mock("@shopify/flash-list", () => ({ FlashList: require("./PlainList").default }));
 jest.mock("@expo/vector-icons/Ionicons", () =>
   Object.assign(() => null, { loadFont: async () => {} }),

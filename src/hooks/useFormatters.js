@@ -1,5 +1,6 @@
-import { useTranslation } from "react-i18next";
+import { useSyncExternalStore } from "react";
 
+import { i18n } from "../i18n";
 import { createFormatters } from "../i18n/formatters";
 import { useStoreSettings } from "./useRegister";
 
@@ -7,13 +8,22 @@ import { useStoreSettings } from "./useRegister";
 const formattersByKey = new Map();
 
 export function useFormatters() {
-  const { i18n } = useTranslation();
+  // `useTranslation` would copy the i18n instance on every mount.
+  const language = useSyncExternalStore(subscribeToLanguage, getLanguage);
   const { country, currency, currencyDecimals, timeZone } = useStoreSettings();
-  const settings = { language: i18n.language, country, currency, currencyDecimals, timeZone };
-  return getFormatters(i18n, settings);
+  return getFormatters({ language, country, currency, currencyDecimals, timeZone });
 }
 
-function getFormatters(i18n, settings) {
+function getLanguage() {
+  return i18n.language;
+}
+
+function subscribeToLanguage(onChange) {
+  i18n.on("languageChanged", onChange);
+  return () => i18n.off("languageChanged", onChange);
+}
+
+function getFormatters(settings) {
   const key = Object.values(settings).join();
   if (!formattersByKey.has(key)) {
     formattersByKey.set(

@@ -11,6 +11,8 @@ const SHORT_LAYOUT_MAX_HEIGHT = 720;
 /** Colour names that also have a `<name>Tint`. */
 export const TONES = ["brand", "success", "warning", "error", "info"];
 
+export const SPACING = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+
 function defineText(fontSize, lineHeight, fontWeight) {
   return { fontFamily: FONT_FAMILY, fontSize, lineHeight, fontWeight };
 }
@@ -25,7 +27,7 @@ function createTheme(palette, isDark) {
       start: { x: 0, y: 0.2 },
       end: { x: 1, y: 0.8 },
     },
-    spacing: { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 },
+    spacing: SPACING,
     radius: { control: 12, card: 16, sheet: 24, pill: 999 },
     sizes: { touchTarget: 48, button: 54, readableWidth: 640, dialogWidth: 460, paneWidth: 420 },
     shadows: {
@@ -71,3 +73,15 @@ export function createStyles(buildStyles) {
     return getStyles(useTheme());
   };
 }
+
+/** Returns one style per entry of `valuesByName`, which sets `property` to that value. */
+export function buildStyleVariants(property, valuesByName) {
+  return Object.fromEntries(
+    Object.entries(valuesByName).map(([name, value]) => [name, { [property]: value }]),
+  );
+}
+
+/** Returns a `backgroundColor` style for each key of the theme's `colors`. */
+export const useBackgroundStyles = createStyles(({ colors }) =>
+  buildStyleVariants("backgroundColor", colors),
+);

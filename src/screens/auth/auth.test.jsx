@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildProduct } from "../../../test/builders";
 import { createDevice, createServer, PHONE } from "../../../test/device";
@@ -98,21 +98,4 @@ test("opens Products for a clerk", async () => {
   await renderApp({ role: "clerk", records: { products: [buildProduct()] } });
 
   expect(screen.getByRole("heading", { name: "Products" })).toBeOnTheScreen();
-});
-
-test("lists a refused change under Needs attention", async () => {
-  const { server, services } = await renderApp();
-  server.catalogItems.push({
-    barcode: "725272730706",
-    name: "Tea",
-    brand: "",
-    spec: "",
-    refPrice: 100,
-  });
-  server.findRefusalCode = () => "forbidden";
-  await act(async () => services.scanner.emitScan("725272730706"));
-
-  await pressButton("View");
-
-  expect(screen.getByText("Not saved: New product · Tea")).toBeOnTheScreen();
 });

@@ -86,7 +86,11 @@ export default function MemberBrowser({ selectedId, hasFilters = false, autoFocu
           action={{ ...addAction, label: t("members.addFirst") }}
         />
       )}
-      {members.size > 0 && matches.length === 0 && <NoMatchState />}
+      {members.size > 0 && matches.length === 0 && (
+        <NoMatchState
+          action={query.trim() !== "" && { ...addAction, label: t("members.addAsNew") }}
+        />
+      )}
       {matches.length > 0 && <CardList items={matches} renderRow={renderMember} />}
       {isAdding && (
         <MemberFormSheet searchText={query} onSaved={onSelect} onClose={() => setIsAdding(false)} />

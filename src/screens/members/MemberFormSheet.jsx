@@ -21,6 +21,7 @@ export default function MemberFormSheet({ member, searchText = "", onSaved, onCl
   const today = useToday();
   const members = useCollection("members");
   const isPhoneSearch = /\d/.test(searchText);
+  const hasSearchedName = searchText !== "" && !isPhoneSearch;
 
   function validatePhone(text, { createError }) {
     const phone = normalizePhone(text, country);
@@ -61,13 +62,22 @@ export default function MemberFormSheet({ member, searchText = "", onSaved, onCl
       onClose={onClose}
     >
       <FormField
-        autoFocus
+        autoFocus={!hasSearchedName}
         form={form}
         name="name"
         label={t("common.name")}
         autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("phone")}
       />
-      <FormField form={form} name="phone" label={t("auth.phone")} inputMode="tel" />
+      <FormField
+        autoFocus={hasSearchedName}
+        form={form}
+        name="phone"
+        label={t("auth.phone")}
+        inputMode="tel"
+        onSubmitEditing={form.submitForm}
+      />
       <FormField
         form={form}
         name="birthday"

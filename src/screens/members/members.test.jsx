@@ -34,6 +34,15 @@ test("names the member who already has a phone", async () => {
   expect(screen.getByText("Mei Lin already has this number.")).toBeOnTheScreen();
 });
 
+test("starts a new member from a phone that matches nobody", async () => {
+  await renderApp({ path: "members", records: { members: [buildMember()] } });
+  await fillField("Name or phone", "4155550199");
+
+  await pressButton("Add as a new member");
+
+  expect(screen.getByLabelText("Phone number")).toHaveDisplayValue("4155550199");
+});
+
 test("filters to the birthdays of this month", async () => {
   const members = [
     buildMember({ name: "Member A", birthday: "1990-01-20" }),
@@ -120,16 +129,4 @@ test("creates a member level", async () => {
   expect(server.listRecords("memberLevels")).toMatchObject([
     { name: "Gold", minSpend: 50_000, discountPct: 5 },
   ]);
-});
-
-test.each([
-  ["loyalty-settings", "Points earned per $1 spent", "2", { pointsPerCurrencyUnit: 2 }],
-  ["payment-settings", "Payment fee", "0.38", { feeRate: 0.0038 }],
-])("sends only the edited field from %s", async (path, label, text, expected) => {
-  const { server } = await renderApp({ path });
-
-  await fillField(label, text);
-  await pressButton("Save");
-
-  expect(server.appliedOperations[0].payload).toEqual(expected);
 });

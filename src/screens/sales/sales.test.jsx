@@ -31,7 +31,7 @@ describe("the sales list", () => {
   test("has its own state for a number that matches nothing", async () => {
     await renderApp({ path: "sales", records: { sales } });
 
-    await fillField("Number, product, member", "999");
+    await fillField("Search sales", "999");
 
     expect(await screen.findByText("No match")).toBeOnTheScreen();
   });
@@ -90,6 +90,27 @@ describe("a refund", () => {
     await fillField("Weight returned: Tea", "0.25");
 
     expect(screen.getByRole("button", { name: /^Refund.*\$/ })).toHaveTextContent(/\$3\.00/);
+  });
+
+  test("selects the whole of a weighed line with one tap", async () => {
+    await openRefund({
+      soldProduct: buildProduct({ price: 1200, weighed: true, mainUnit: "kg" }),
+      qty: 0.75,
+    });
+
+    await pressButton(/^Tea/, "checkbox");
+
+    expect(screen.getByRole("button", { name: /^Refund.*\$/ })).toHaveTextContent(/\$9\.00/);
+  });
+
+  test("announces the money back after an exchange for a cheaper product", async () => {
+    const { scanCode } = await openRefund();
+    for (const name of ["Everything", "Exchange"]) await pressButton(name);
+    await scanCode("SOCKS-1");
+
+    for (const name of [/^Pay/, "Complete sale"]) await pressButton(name);
+
+    expect(screen.root).toHaveTextContent(/Back to the customer\$7\.00/);
   });
 
   test("says how much is left when too much weight is typed", async () => {

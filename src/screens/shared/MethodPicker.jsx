@@ -30,10 +30,13 @@ export default function MethodPicker({ value, hasBalance = false, onChange }) {
         style={[styles.method, isSelected && styles.selectedMethod]}
         onPress={() => onChange(method)}
       >
-        <Icon name={METHOD_ICONS[method]} color={color} />
+        {isUnavailable ? (
+          <AppText variant="caption">{t("sync.offline")}</AppText>
+        ) : (
+          <Icon name={METHOD_ICONS[method]} color={color} />
+        )}
         <AppText variant="micro" color={color} align="center">
           {t(`methods.${method}`)}
-          {isUnavailable && `\n${t("sync.offline")}`}
         </AppText>
       </Touchable>
     );

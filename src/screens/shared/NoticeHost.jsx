@@ -3,11 +3,17 @@ import { useTranslation } from "react-i18next";
 
 import ConfirmDialog from "../../components/molecules/ConfirmDialog/ConfirmDialog";
 import Toast from "../../components/molecules/Toast/Toast";
+import { memoizeByRecord } from "../../domain/memoize";
 import { useNotices, useNoticeState } from "../../hooks/useApp";
 import { describeError } from "../../i18n/errorText";
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
+
+// The host mounts again whenever a sheet opens or closes, which must not extend a toast.
+const getExpiryTime = memoizeByRecord(
+  (toast) => Date.now() + (toast.error || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS),
+);
 
 export default function NoticeHost() {
   const { t } = useTranslation();
@@ -17,8 +23,7 @@ export default function NoticeHost() {
 
   useEffect(() => {
     if (!toast) return undefined;
-    const duration = toast.error || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timer = setTimeout(hideToast, duration);
+    const timer = setTimeout(hideToast, getExpiryTime(toast) - Date.now());
     return () => clearTimeout(timer);
   }, [toast, hideToast]);
 

@@ -1,5 +1,6 @@
 import { calculateExpectedCash } from "../../domain/shifts";
 import { buildHeader, buildPair, buildText, RULE } from "../../hardware/printers/receiptLayout";
+import { describeStaff } from "../../i18n/staffText";
 import {
   describeCashEntry,
   describeCashLines,
@@ -24,7 +25,7 @@ export function buildShiftReport({ shift, salesSummary, staffMembers, now, ...co
       staff: staffMembers.get(shift.closedBy),
       time: shift.closedAt ?? now,
     }),
-    buildPair(t("shifts.openedBy"), staffMembers.get(shift.openedBy)?.name ?? ""),
+    buildPair(t("shifts.openedBy"), describeStaff(t, staffMembers.get(shift.openedBy))),
     buildText(formatDateTime(shift.openedAt), { align: "left" }),
     RULE,
     ...buildSection(salesSummary ? describeSalesLines(context, salesSummary) : []),

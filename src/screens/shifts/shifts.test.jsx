@@ -2,12 +2,16 @@ import { screen } from "@testing-library/react-native";
 
 import { fillField, pressButton, renderApp } from "../../../test/renderApp";
 
-async function closeShortShift(services) {
-  const device = await renderApp({ path: "shift", role: "cashier", services });
-  await device.setOnline(false);
+async function openShift() {
   await pressButton("Open shift");
   await fillField("Opening float", "200");
   await pressButton("Open shift");
+}
+
+async function closeShortShift(services) {
+  const device = await renderApp({ path: "shift", role: "cashier", services });
+  await device.setOnline(false);
+  await openShift();
   await pressButton("Close shift");
   await fillField("Counted cash", "195");
   await pressButton("Close shift");
@@ -35,4 +39,15 @@ test("lists a closed shift while offline", async () => {
   await pressButton("History", "radio");
 
   expect(await screen.findByText("$5.00 short")).toBeOnTheScreen();
+});
+
+test("asks before taking out more cash than the drawer should hold", async () => {
+  await renderApp({ path: "shift" });
+  await openShift();
+  await pressButton("Cash out");
+  await fillField("Amount", "2000");
+
+  await pressButton("Save");
+
+  expect(screen.getByText(/The drawer should hold only \$200\.00/)).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import Banner from "../../components/molecules/Banner/Banner";
 import ChipRow from "../../components/molecules/ChipRow/ChipRow";
 import Sheet from "../../components/molecules/Sheet/Sheet";
 import { useSessionState } from "../../hooks/useApp";
+import { describeStaff } from "../../i18n/staffText";
 import PinSheet from "./PinSheet";
 import { useDeviceStaff } from "./useDeviceStaff";
 
@@ -15,7 +16,7 @@ export default function ApprovalSheet({ subject, onApproved, onClose }) {
   const owners = useDeviceStaff().filter((staff) => staff.role === "owner");
   const [ownerId, setOwnerId] = useState(owners[0]?.id);
   const sheetProps = { title: t("staff.ownerPin"), subtitle: subject, onClose };
-  const options = owners.map(({ id, name }) => ({ value: id, label: name || t("roles.owner") }));
+  const options = owners.map((owner) => ({ value: owner.id, label: describeStaff(t, owner) }));
 
   if (owners.length === 0) {
     return (

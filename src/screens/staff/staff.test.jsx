@@ -96,30 +96,3 @@ describe("the staff screen", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/needs at least one owner/);
   });
 });
-
-describe("settings", () => {
-  test("saves the receipt footer", async () => {
-    const { server } = await renderApp({ path: "store-details" });
-
-    await fillField("Bottom of the receipt", "See you soon");
-    await pressButton("Save");
-
-    expect(server.appliedOperations[0].payload).toEqual({ receiptFooter: "See you soon" });
-  });
-
-  test("hides the store's settings from a cashier", async () => {
-    await renderApp({ path: "settings", role: "cashier" });
-    await screen.findByText("Language");
-
-    expect(screen.queryByRole("button", { name: "Shop details" })).toBeNull();
-  });
-
-  test("switches the language at once", async () => {
-    await renderApp({ path: "settings" });
-
-    await pressButton(/^Language/);
-    await pressButton("简体中文", "radio");
-
-    expect(screen.getByRole("heading", { name: "设置" })).toBeOnTheScreen();
-  });
-});

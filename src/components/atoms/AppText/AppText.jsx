@@ -1,6 +1,5 @@
 import { Text } from "react-native";
 
-import { useTheme } from "../../../theme";
 import { useStyles } from "./styles";
 
 /**
@@ -19,14 +18,14 @@ export default function AppText({
   style,
   ...props
 }) {
-  const { typography, colors } = useTheme();
   const styles = useStyles();
   return (
     <Text
       maxFontSizeMultiplier={1.6}
       style={[
-        typography[variant],
-        { color: colors[color], textAlign: align },
+        styles[variant],
+        styles[color],
+        styles[align],
         isNumeric ? styles.numeric : styles.shrinkable,
         isFlexible && styles.flexible,
         style,

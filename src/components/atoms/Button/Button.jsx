@@ -1,6 +1,6 @@
 import { ActivityIndicator } from "react-native";
 
-import { useTheme } from "../../../theme";
+import { useBackgroundStyles, useTheme } from "../../../theme";
 import AppText from "../AppText/AppText";
 import Icon from "../Icon/Icon";
 import Touchable from "../Touchable/Touchable";
@@ -22,9 +22,11 @@ export default function Button({
   isFlexible = false,
   isBusy = false,
   onPress,
+  style,
   ...props
 }) {
   const { colors } = useTheme();
+  const backgrounds = useBackgroundStyles();
   const styles = useStyles();
   const { background, foreground } = VARIANT_COLORS[variant];
   const textProps = { variant: isCompact ? "strong" : "heading", color: foreground };
@@ -38,7 +40,8 @@ export default function Button({
         isCompact && styles.compact,
         isFlexible && styles.flexible,
         value && styles.withValue,
-        { backgroundColor: colors[background] },
+        backgrounds[background],
+        style,
       ]}
       {...props}
     >

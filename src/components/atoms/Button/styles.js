@@ -20,5 +20,11 @@ export const useStyles = createStyles(({ spacing, radius, sizes }) => ({
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
   flexible: { flex: 1 },
-  withValue: { justifyContent: "space-between" },
+  // A value that does not fit beside the label goes below it.
+  withValue: {
+    flexWrap: "wrap",
+    alignContent: "center",
+    justifyContent: "space-between",
+    rowGap: 0,
+  },
 }));

@@ -1,4 +1,4 @@
-import { useTheme } from "../../../theme";
+import { useBackgroundStyles } from "../../../theme";
 import { VARIANT_COLORS } from "../Button/styles";
 import Icon from "../Icon/Icon";
 import Touchable from "../Touchable/Touchable";
@@ -6,10 +6,10 @@ import { useStyles } from "./styles";
 
 /** A square Button without text. `label` is its accessible name. */
 export default function IconButton({ icon, label, variant = "plain", color, size = 22, ...props }) {
-  const { colors } = useTheme();
+  const backgrounds = useBackgroundStyles();
   const styles = useStyles();
   const { background, foreground } = VARIANT_COLORS[variant];
-  const style = [styles.button, { backgroundColor: colors[background] }];
+  const style = [styles.button, backgrounds[background]];
   return (
     <Touchable aria-label={label} style={style} {...props}>
       <Icon name={icon} size={size} color={color ?? foreground} />

@@ -1,4 +1,4 @@
-import { useTheme } from "../../../theme";
+import { useBackgroundStyles } from "../../../theme";
 import AppText from "../AppText/AppText";
 import Icon from "../Icon/Icon";
 import Row from "../Row/Row";
@@ -6,10 +6,10 @@ import { useStyles } from "./styles";
 
 /** A status label. `tone` is one of the theme's TONES, or "secondary". */
 export default function Pill({ label, icon, tone = "brand" }) {
-  const { colors } = useTheme();
+  const backgrounds = useBackgroundStyles();
   const styles = useStyles();
   return (
-    <Row gap="xs" style={[styles.pill, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <Row gap="xs" style={[styles.pill, backgrounds[`${tone}Tint`]]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
       <AppText variant="micro" color={tone} numberOfLines={1}>
         {label}

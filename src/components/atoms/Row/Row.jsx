@@ -1,9 +1,22 @@
-import Stack from "../Stack/Stack";
+import { View } from "react-native";
+
+import { selectLayoutStyles } from "../Stack/styles";
 import { useStyles } from "./styles";
 
 /** A horizontal Stack, centred on its cross axis. */
-export default function Row({ gap = "sm", align = "center", isWrapping = false, style, ...props }) {
+export default function Row({
+  gap = "sm",
+  padding,
+  align = "center",
+  justify,
+  isFlexible,
+  isWrapping = false,
+  style,
+  ...props
+}) {
   const styles = useStyles();
-  const rowStyle = [styles.row, isWrapping && styles.wrapping, style];
-  return <Stack gap={gap} align={align} style={rowStyle} {...props} />;
+  const layoutStyles = selectLayoutStyles({ gap, padding, align, justify, isFlexible });
+  return (
+    <View style={[layoutStyles, styles.row, isWrapping && styles.wrapping, style]} {...props} />
+  );
 }

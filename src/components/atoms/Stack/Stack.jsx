@@ -1,7 +1,6 @@
 import { View } from "react-native";
 
-import { useTheme } from "../../../theme";
-import { useStyles } from "./styles";
+import { selectLayoutStyles } from "./styles";
 
 /**
  * A column.
@@ -18,11 +17,6 @@ export default function Stack({
   style,
   ...props
 }) {
-  const { spacing } = useTheme();
-  const styles = useStyles();
-  const layout = { gap: spacing[gap] };
-  if (padding) layout.padding = spacing[padding];
-  if (align) layout.alignItems = align;
-  if (justify) layout.justifyContent = justify;
-  return <View style={[layout, isFlexible && styles.flexible, style]} {...props} />;
+  const layoutStyles = selectLayoutStyles({ gap, padding, align, justify, isFlexible });
+  return <View style={[layoutStyles, style]} {...props} />;
 }

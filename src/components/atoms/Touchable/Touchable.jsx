@@ -6,17 +6,19 @@ import { useStyles } from "./styles";
 export default function Touchable({
   role = "button",
   isDisabled = false,
+  fadesWhenDisabled = true,
   onPress,
   style,
   ...props
 }) {
   const styles = useStyles();
+  const isFaded = isDisabled && fadesWhenDisabled;
   return (
     <Pressable
       role={role}
       disabled={isDisabled}
       onPress={() => onPress?.()}
-      style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isFaded && styles.disabled]}
       {...props}
     />
   );

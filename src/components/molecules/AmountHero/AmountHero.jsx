@@ -1,6 +1,7 @@
 import { useLayout } from "../../../theme";
 import AppText from "../../atoms/AppText/AppText";
 import IconTile from "../../atoms/IconTile/IconTile";
+import LargeAmount from "../../atoms/LargeAmount/LargeAmount";
 import Stack from "../../atoms/Stack/Stack";
 
 /** The outcome of a money action: an icon, what the `amount` is, and a line of detail. */
@@ -19,9 +20,7 @@ export default function AmountHero({
         <AppText variant="caption" color="secondary">
           {label}
         </AppText>
-        <AppText variant="display" isNumeric>
-          {amount}
-        </AppText>
+        <LargeAmount amount={amount} />
         <AppText variant="caption" color="secondary" align="center">
           {detail}
         </AppText>

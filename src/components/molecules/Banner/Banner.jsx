@@ -1,4 +1,4 @@
-import { useTheme } from "../../../theme";
+import { useBackgroundStyles } from "../../../theme";
 import AppText from "../../atoms/AppText/AppText";
 import Icon from "../../atoms/Icon/Icon";
 import Row from "../../atoms/Row/Row";
@@ -7,11 +7,11 @@ import { useStyles } from "./styles";
 
 /** A tinted notice. `action` is `{label, onPress}`; `isFullWidth` drops the rounded corners. */
 export default function Banner({ message, icon, tone = "warning", action, isFullWidth = false }) {
-  const { colors } = useTheme();
+  const backgrounds = useBackgroundStyles();
   const styles = useStyles();
   const shape = isFullWidth ? styles.fullWidth : styles.rounded;
   return (
-    <Row style={[shape, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <Row style={[shape, backgrounds[`${tone}Tint`]]}>
       {icon && <Icon name={icon} size={18} color={tone} />}
       <AppText isFlexible variant="label" color={tone} role="status" style={styles.message}>
         {message}

@@ -5,6 +5,7 @@ import { AppState, Linking, Platform, View } from "react-native";
 
 import { prepareDecoder } from "../../../hardware/scanner/prepareDecoder";
 import { createRepeatFilter } from "../../../hardware/scanner/repeatFilter";
+import { useLayout } from "../../../theme";
 import IconButton from "../../atoms/IconButton/IconButton";
 import Banner from "../Banner/Banner";
 import { useStyles } from "./styles";
@@ -26,6 +27,7 @@ const SCANNER_SETTINGS = {
 /** A live viewfinder that asks for the camera and calls `onScan` once per code shown to it. */
 export default function CameraScanner({ onScan }) {
   const { t } = useTranslation();
+  const { isShort } = useLayout();
   const styles = useStyles();
   const [permission, requestPermission, refreshPermission] = useCameraPermissions({
     request: true,
@@ -64,7 +66,7 @@ export default function CameraScanner({ onScan }) {
   }
 
   return (
-    <View style={styles.viewfinder}>
+    <View style={[styles.viewfinder, isShort && styles.shortViewfinder]}>
       {permission?.granted && status === "ready" && (
         <CameraView
           style={styles.camera}

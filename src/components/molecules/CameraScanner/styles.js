@@ -9,10 +9,11 @@ export const useStyles = createStyles(({ colors, spacing, radius }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.viewfinder,
   },
+  shortViewfinder: { height: 120 },
   camera: { position: "absolute", inset: 0 },
   frame: {
     width: 200,
-    height: 110,
+    height: "65%",
     borderWidth: 2,
     borderColor: colors.onGradient,
     borderRadius: radius.control,

@@ -1,19 +1,17 @@
 import { ScrollView } from "react-native";
 
 import Chip from "../../atoms/Chip/Chip";
+import Row from "../../atoms/Row/Row";
 import { useStyles } from "./styles";
 
-/** A scrolling row of `options`, each `{value, label}`, followed by any `children`. */
-export default function ChipRow({ options = [], value, onChange, children }) {
+/**
+ * A row of `options`, each `{value, label}`, followed by any `children`. It scrolls sideways
+ * unless `isWrapping`.
+ */
+export default function ChipRow({ options = [], value, isWrapping = false, onChange, children }) {
   const styles = useStyles();
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
+  const chips = (
+    <>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -23,6 +21,25 @@ export default function ChipRow({ options = [], value, onChange, children }) {
         />
       ))}
       {children}
+    </>
+  );
+
+  if (isWrapping) {
+    return (
+      <Row isWrapping style={styles.wrapped}>
+        {chips}
+      </Row>
+    );
+  }
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      {chips}
     </ScrollView>
   );
 }

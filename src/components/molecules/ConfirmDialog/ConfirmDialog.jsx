@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Modal, View } from "react-native";
+import { Modal, ScrollView, View } from "react-native";
 
 import AppText from "../../atoms/AppText/AppText";
 import Button from "../../atoms/Button/Button";
@@ -21,12 +21,12 @@ export default function ConfirmDialog({ title, message, confirmLabel, isDestruct
     >
       <View style={styles.backdrop}>
         <Stack gap="xl" padding="xl" style={styles.dialog}>
-          <Stack gap="sm">
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
             <AppText variant="title" role="heading" numberOfLines={4}>
               {title}
             </AppText>
             <AppText color="secondary">{message}</AppText>
-          </Stack>
+          </ScrollView>
           <Stack gap="sm">
             <Button
               variant={isDestructive ? "dangerSolid" : "primary"}

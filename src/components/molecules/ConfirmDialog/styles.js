@@ -11,8 +11,10 @@ export const useStyles = createStyles(({ colors, spacing, radius, shadows }) => 
   dialog: {
     width: "100%",
     maxWidth: 380,
+    maxHeight: "100%",
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
     ...shadows.raised,
   },
+  text: { gap: spacing.sm },
 }));

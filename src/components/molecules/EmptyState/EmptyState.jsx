@@ -12,7 +12,10 @@ export default function EmptyState({ icon, tone, title, message, action, childre
   const { isShort } = useLayout();
   const styles = useStyles();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.container}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, isShort && styles.shortContainer]}
+    >
       <IconTile icon={icon} tone={tone} size={isShort ? 72 : 96} />
       <Stack gap="xs" style={styles.text}>
         <AppText variant="title" align="center">

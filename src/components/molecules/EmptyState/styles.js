@@ -8,5 +8,6 @@ export const useStyles = createStyles(({ spacing }) => ({
     gap: spacing.lg,
     padding: spacing.xl,
   },
+  shortContainer: { gap: spacing.md, padding: spacing.lg },
   text: { maxWidth: 320 },
 }));

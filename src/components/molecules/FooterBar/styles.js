@@ -9,4 +9,5 @@ export const useStyles = createStyles(({ colors, spacing, sizes }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  shortContent: { paddingVertical: spacing.sm },
 }));

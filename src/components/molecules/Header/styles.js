@@ -10,4 +10,5 @@ export const useStyles = createStyles(({ spacing }) => ({
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
   },
+  shortBar: { paddingTop: spacing.xs, paddingBottom: spacing.xs },
 }));

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { useLayout } from "../../../theme";
 import AppText from "../../atoms/AppText/AppText";
 import Icon from "../../atoms/Icon/Icon";
 import Row from "../../atoms/Row/Row";
@@ -13,6 +14,7 @@ const DIGIT_ROWS = ["123", "456", "789"];
 export default function Keypad({ onDigits, onDelete, hasDoubleZero = true }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const gap = useLayout().isShort ? "xs" : "sm";
   const renderKey = (digits) => (
     <Touchable key={digits} style={styles.key} onPress={() => onDigits(digits)}>
       <AppText variant="figure">{digits}</AppText>
@@ -20,13 +22,13 @@ export default function Keypad({ onDigits, onDelete, hasDoubleZero = true }) {
   );
 
   return (
-    <Stack gap="sm" style={styles.keypad}>
+    <Stack gap={gap} style={styles.keypad}>
       {DIGIT_ROWS.map((digits) => (
-        <Row key={digits} align="stretch" style={styles.row}>
+        <Row key={digits} gap={gap} align="stretch" style={styles.row}>
           {[...digits].map(renderKey)}
         </Row>
       ))}
-      <Row align="stretch" style={styles.row}>
+      <Row gap={gap} align="stretch" style={styles.row}>
         {hasDoubleZero ? renderKey("00") : <Stack isFlexible />}
         {renderKey("0")}
         <Touchable aria-label={t("common.deleteDigit")} style={styles.key} onPress={onDelete}>

@@ -29,11 +29,18 @@ export default function ListRow({
 }) {
   const styles = useStyles();
   const Container = props.onPress ? Touchable : View;
+  // The subtitle of a disabled row gives the reason, so the row turns grey instead of fading.
+  const isMuted = Boolean(props.isDisabled);
+  const touchableProps = props.onPress && { fadesWhenDisabled: false };
   return (
-    <Container style={[styles.row, isHighlighted && styles.highlighted]} {...props}>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+    <Container
+      style={[styles.row, isHighlighted && styles.highlighted]}
+      {...touchableProps}
+      {...props}
+    >
+      {leading ?? (icon && <IconTile icon={icon} tone={isMuted ? "secondary" : tone} />)}
       <Stack isFlexible gap="none">
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" color={isMuted ? "secondary" : "text"} numberOfLines={2}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
@@ -53,7 +60,7 @@ export default function ListRow({
         </Stack>
       )}
       {trailing}
-      {hasChevron && <Icon name="chevron-forward" size={18} color="secondary" />}
+      {hasChevron && !isMuted && <Icon name="chevron-forward" size={18} color="secondary" />}
     </Container>
   );
 }

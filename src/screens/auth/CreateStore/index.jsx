@@ -39,6 +39,21 @@ export default function CreateStoreScreen() {
         component={SelectField}
         options={listNicheOptions(t)}
       />
+      <Row gap="md" align="flex-start">
+        <FormField
+          {...getFieldProps("currency")}
+          isFlexible
+          component={SelectField}
+          options={CURRENCY_OPTIONS}
+          text={currency}
+        />
+        <FormField
+          {...getFieldProps("timeZone")}
+          isFlexible
+          component={SelectField}
+          options={timeZoneOptions}
+        />
+      </Row>
       <FormField {...getFieldProps("openedOn")} component={DateField} />
       <Row gap="md" align="flex-start">
         <FormField
@@ -54,21 +69,6 @@ export default function CreateStoreScreen() {
           inputMode="decimal"
           suffix={currency}
           hint={t("common.optional")}
-        />
-      </Row>
-      <Row gap="md" align="flex-start">
-        <FormField
-          {...getFieldProps("currency")}
-          isFlexible
-          component={SelectField}
-          options={CURRENCY_OPTIONS}
-          text={currency}
-        />
-        <FormField
-          {...getFieldProps("timeZone")}
-          isFlexible
-          component={SelectField}
-          options={timeZoneOptions}
         />
       </Row>
     </AuthLayout>

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import {
   buildMember,
@@ -9,7 +10,7 @@ import {
   buildUnit,
   buildVariant,
 } from "../../../../test/builders";
-import { fillField, pressButton, renderApp } from "../../../../test/renderApp";
+import { advanceTime, fillField, pressButton, renderApp } from "../../../../test/renderApp";
 
 const BARCODE = "725272730706";
 
@@ -249,4 +250,77 @@ test("offers typing when the camera is denied", async () => {
   await pressButton("Scan with the camera");
 
   expect(screen.getByText(/Allow it, or type the barcode/)).toBeOnTheScreen();
+});
+
+test.each([
+  [-100, "$0.00"],
+  [-40, "$2.50"],
+])("a swipe of %i dp on the only line leaves %s to pay", async (translationX, expected) => {
+  await renderCart();
+
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId("swipe-to-remove"), [{ translationX }]),
+  );
+
+  expect(getPayButton()).toHaveAccessibleName(`Pay ${expected}`);
+});
+
+test("sells a product whose typed name has a digit", async () => {
+  await renderApp({ records: { products: [buildProduct({ name: "7Up 330 ml" })] } });
+  const field = screen.getByLabelText("Scan or search");
+
+  await act(async () => fireEvent(field, "submitEditing", { nativeEvent: { text: "7up" } }));
+
+  expect(getPayButton()).toHaveTextContent(/\$2\.50/);
+});
+
+test("looks a typed barcode up in the catalog", async () => {
+  const { server } = await renderApp();
+  server.catalogItems.push({ barcode: BARCODE, name: "Tea", brand: "", spec: "", refPrice: 130 });
+  await fillField("Scan or search", BARCODE);
+
+  await pressButton("Look up this barcode");
+
+  expect(getPayButton()).toHaveTextContent(/\$1\.30/);
+});
+
+test("shows a discount that remains on an emptied cart", async () => {
+  await renderCart();
+  await pressButton("Discount");
+  await fillField("Percent off", "10");
+  await pressButton("Apply discount");
+
+  await pressButton("One less: Tea");
+
+  expect(screen.getByRole("button", { name: "10% off" })).toBeEnabled();
+});
+
+test("counts a tile's units in the cart", async () => {
+  await renderCart();
+  await pressButton("Browse products");
+
+  await pressButton(/^Tea/);
+
+  expect(screen.getByText("× 2")).toBeOnTheScreen();
+});
+
+test("tops up the cart's member without leaving Checkout", async () => {
+  const { server } = await renderCart({ records: { members: [buildMember()] } });
+  for (const name of ["Add member", /Mei Lin/, /Mei Lin/, "Top up"]) await pressButton(name);
+  await fillField("Amount", "20");
+
+  await pressButton(/^Take payment/);
+
+  expect(server.listRecords("members")[0].balance).toBe(2000);
+});
+
+test("hides a toast on time when a sheet opens meanwhile", async () => {
+  const { scanCode } = await renderApp();
+  await scanCode("6901234567891");
+  await advanceTime(4000);
+  await pressButton("Discount");
+
+  await advanceTime(2000);
+
+  expect(screen.queryByText(/isn't a valid barcode/)).toBeNull();
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
@@ -7,7 +7,6 @@ import IconButton from "../../../components/atoms/IconButton/IconButton";
 import Row from "../../../components/atoms/Row/Row";
 import Stack from "../../../components/atoms/Stack/Stack";
 import CameraScanner from "../../../components/molecules/CameraScanner/CameraScanner";
-import SearchField from "../../../components/molecules/SearchField/SearchField";
 import { useIsCovered } from "../../../components/molecules/Sheet/SheetStack";
 import SplitView from "../../../components/molecules/SplitView/SplitView";
 import Toolbar from "../../../components/molecules/Toolbar/Toolbar";
@@ -16,11 +15,12 @@ import { useRegisterAction } from "../../../hooks/useRegisterAction";
 import { addPrompt, addSelection } from "../../../state/scanning";
 import { useLayout } from "../../../theme";
 import ScanListener from "../../shared/ScanListener";
+import { useWakeLock } from "../useWakeLock";
 import CartPanel from "./cart/CartPanel";
-import ProductPicker from "./picker/ProductPicker";
+import ProductTiles from "./picker/ProductTiles";
+import SearchOverlay from "./picker/SearchOverlay";
 import PromptHost from "./prompts/PromptHost";
-import { useScanField } from "./useScanField";
-import { useWakeLock } from "./useWakeLock";
+import ScanField from "./ScanField";
 
 export default function CheckoutScreen() {
   const { t } = useTranslation();
@@ -32,14 +32,14 @@ export default function CheckoutScreen() {
   const showPrompt = useRegisterAction(addPrompt);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [areTilesOpen, setAreTilesOpen] = useState(false);
-  const field = useScanField({
-    onScan: handleScan,
-    onProduct: (product) => sellSelection({ product }),
-  });
-  useWakeLock(isFocused);
+  const [query, setQuery] = useState("");
+  const fieldRef = useRef(null);
+  const openCamera = useCallback(() => setIsCameraOpen(true), []);
+  useWakeLock();
 
   function closeSearch() {
-    field.onChangeText("");
+    fieldRef.current.clearText();
+    setQuery("");
     Keyboard.dismiss();
   }
 
@@ -53,24 +53,29 @@ export default function CheckoutScreen() {
     showPrompt({ type: "quickAdd", name });
   }
 
-  const query = field.value.trim();
-  const hasTiles = isWide || areTilesOpen;
-  const picker = (hasTiles || query !== "") && (
-    <ProductPicker
-      query={query}
-      hasTiles={hasTiles}
-      onSelect={handleResult}
-      onCreate={handleCreate}
+  function handleLookUp(barcode) {
+    closeSearch();
+    handleScan(barcode);
+  }
+
+  const cartPanel = (
+    <CartPanel
+      replacement={!isWide && areTilesOpen && <ProductTiles />}
+      onOpenCamera={isCameraOpen ? null : openCamera}
     />
   );
-
   return (
-    <SplitView pane={<CartPanel />}>
+    <SplitView pane={cartPanel}>
       <ScanListener onScan={handleScan} />
       <Toolbar>
         <Stack>
           <Row>
-            <SearchField isFlexible placeholder={t("checkout.scanOrSearch")} {...field} />
+            <ScanField
+              ref={fieldRef}
+              onScan={handleScan}
+              onSearch={setQuery}
+              onProduct={(product) => sellSelection({ product })}
+            />
             {!isWide && (
               <IconButton
                 variant="secondary"
@@ -91,7 +96,14 @@ export default function CheckoutScreen() {
           )}
         </Stack>
       </Toolbar>
-      {isWide ? picker : <CartPanel replacement={picker} />}
+      <SearchOverlay
+        query={query}
+        onSelect={handleResult}
+        onCreate={handleCreate}
+        onLookUp={handleLookUp}
+      >
+        {isWide ? <ProductTiles /> : cartPanel}
+      </SearchOverlay>
       {isFocused && <PromptHost />}
     </SplitView>
   );

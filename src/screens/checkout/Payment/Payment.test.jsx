@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
 import { buildMember, buildProduct } from "../../../../test/builders";
 import { fillField, pressButton, renderApp } from "../../../../test/renderApp";
+
+jest.mock("expo-keep-awake", () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(),
+}));
 
 const BARCODE = "725272730706";
 
@@ -97,7 +103,7 @@ test("takes a small balance as a part payment", async () => {
 test("redeems only the points that the sale needs", async () => {
   const { server } = await openPayment({ price: 500, member: buildMember({ points: 1240 }) });
 
-  await act(async () => fireEvent(screen.getByLabelText("Use points"), "valueChange", true));
+  await pressButton(/^Use points/, "switch");
   await pressButton("Complete sale");
 
   expect(server.listRecords("sales")).toMatchObject([{ total: 0, pointsRedeemed: 500 }]);
@@ -133,4 +139,54 @@ test("starts the next sale with a scan on the completed screen", async () => {
   await scanCode(BARCODE);
 
   expect(screen.getByRole("button", { name: /^Pay/ })).toHaveTextContent(/\$26\.60/);
+});
+
+test("lets a part-paid sale drop its points when the connection is lost", async () => {
+  const { setOnline } = await openPayment({ price: 1000, member: buildMember({ points: 200 }) });
+  await pressButton(/^Use points/, "switch");
+  for (const name of ["Split", "Take $4.00"]) await pressButton(name);
+  await setOnline(false);
+
+  await pressButton(/^Use points/, "switch");
+
+  expect(screen.getByLabelText("Received")).toHaveDisplayValue("6.00");
+});
+
+test("asks for the full amount again after a part payment is removed", async () => {
+  await openPayment();
+  for (const name of ["Split", "Take $13.30"]) await pressButton(name);
+
+  for (const name of [/Remove this payment/, "Remove"]) await pressButton(name);
+
+  expect(screen.getByLabelText("Received")).toHaveDisplayValue("26.60");
+});
+
+test("lists a part payment under the cart", async () => {
+  await openPayment();
+
+  for (const name of ["Split", "Take $13.30", "Back"]) await pressButton(name);
+
+  expect(screen.getByText("−$13.30")).toBeOnTheScreen();
+});
+
+test("stays on code payment after a declined code", async () => {
+  const payments = {
+    charge: async () => ({ status: "pending" }),
+    query: async () => ({ status: "failed" }),
+  };
+  const { scanCode } = await openPayment({ services: { payments } });
+  await pressButton("Scan code", "radio");
+
+  await scanCode("130000000000000001");
+
+  expect(await screen.findByRole("radio", { name: "Scan code" })).toBeChecked();
+});
+
+test("holds one wake lock on the completed screen", async () => {
+  [activateKeepAwakeAsync, deactivateKeepAwake].forEach((mock) => mock.mockClear());
+  await openPayment();
+
+  await pressButton("Complete sale");
+
+  expect(activateKeepAwakeAsync.mock.calls.length - deactivateKeepAwake.mock.calls.length).toBe(1);
 });

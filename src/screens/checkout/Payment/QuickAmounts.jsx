@@ -5,19 +5,21 @@ import Row from "../../../components/atoms/Row/Row";
 import { suggestCashAmounts } from "../../../domain/tenders";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useStoreSettings } from "../../../hooks/useRegister";
+import { useStyles } from "./styles";
 
 export default function QuickAmounts({ dueAmount, onSelect }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { currencyDecimals } = useStoreSettings();
   const { formatWholeMoney } = useFormatters();
   return (
-    <Row>
+    <Row isWrapping>
       {[dueAmount, ...suggestCashAmounts(dueAmount, currencyDecimals)].map((amount) => (
         <Button
           key={amount}
           variant="secondary"
           isCompact
-          isFlexible
+          style={styles.quickAmount}
           label={amount === dueAmount ? t("payment.exact") : formatWholeMoney(amount)}
           onPress={() => onSelect(amount)}
         />

@@ -1,11 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import AppText from "../../../components/atoms/AppText/AppText";
 import Button from "../../../components/atoms/Button/Button";
 import Row from "../../../components/atoms/Row/Row";
-import Stack from "../../../components/atoms/Stack/Stack";
 import Banner from "../../../components/molecules/Banner/Banner";
+import FooterBar from "../../../components/molecules/FooterBar/FooterBar";
 import Keypad from "../../../components/molecules/Keypad/Keypad";
 import ScrollBody from "../../../components/molecules/ScrollBody/ScrollBody";
 import { prorateAmount } from "../../../domain/money";
@@ -20,15 +19,18 @@ import MethodPicker from "../../shared/MethodPicker";
 import PaymentCodeSheet from "../../shared/PaymentCodeSheet";
 import { METHOD_ICONS } from "../../shared/paymentMethods";
 import ScanListener from "../../shared/ScanListener";
-import Screen from "../../shared/Screen";
 import AmountCard from "./AmountCard";
-import PaymentAdjustments from "./PaymentAdjustments";
+import AmountDue from "./AmountDue";
+import PaymentNotices from "./PaymentNotices";
+import PendingCharge from "./PendingCharge";
 import QuickAmounts from "./QuickAmounts";
+import { useStyles } from "./styles";
 import { useTenderEntry } from "./useTenderEntry";
 
-export default function TenderForm({ cart, totals }) {
+export default function TenderForm({ cart, totals, pendingTender }) {
   const { t } = useTranslation();
   const { isShort } = useLayout();
+  const styles = useStyles();
   const register = useRegister();
   const { formatMoney } = useFormatters();
   const [isCodeSheetOpen, setIsCodeSheetOpen] = useState(false);
@@ -50,7 +52,9 @@ export default function TenderForm({ cart, totals }) {
     return t("payment.takePart", { amount: formatMoney(tender.amount) });
   }
 
-  const AmountLayout = isShort ? Row : Stack;
+  // The form stays mounted, so that a declined charge returns to the same method and amount.
+  if (pendingTender) return <PendingCharge cart={cart} tender={pendingTender} />;
+
   const footer = (
     <Row>
       <Button
@@ -70,19 +74,10 @@ export default function TenderForm({ cart, totals }) {
   );
 
   return (
-    <Screen footer={footer}>
-      <ScrollBody>
-        <AmountLayout gap={isShort ? "sm" : "none"} align="center" justify="center">
-          <AppText variant="caption" color="secondary">
-            {t(cart.tenders.length > 0 ? "payment.stillDueOf" : "payment.amountDue", {
-              total: formatMoney(totals.total),
-            })}
-          </AppText>
-          <AppText variant={isShort ? "headline" : "display"} isNumeric>
-            {formatMoney(dueAmount)}
-          </AppText>
-        </AmountLayout>
-        <PaymentAdjustments cart={cart} totals={totals} />
+    <>
+      <ScrollBody contentStyle={isShort && styles.shortContent}>
+        <AmountDue cart={cart} totals={totals} dueAmount={dueAmount} />
+        <PaymentNotices cart={cart} totals={totals} />
         {totals.remainingAmount > 0 && (
           <>
             <MethodPicker
@@ -108,6 +103,7 @@ export default function TenderForm({ cart, totals }) {
           </>
         )}
       </ScrollBody>
+      <FooterBar>{footer}</FooterBar>
       {needsCode && canSubmit && <ScanListener onScan={handleCode} />}
       {isCodeSheetOpen && (
         <PaymentCodeSheet
@@ -116,6 +112,6 @@ export default function TenderForm({ cart, totals }) {
           onClose={() => setIsCodeSheetOpen(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }

@@ -2,13 +2,14 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
-import { useAction } from "../../../hooks/useAction";
+import SplitView from "../../../components/molecules/SplitView/SplitView";
 import { useCartTotals } from "../../../hooks/useCartTotals";
 import { useCartState, useRegister } from "../../../hooks/useRegister";
 import { switchCart } from "../../../state/cart";
-import { cancelTender } from "../../../state/tenders";
 import Screen from "../../shared/Screen";
 import { useUnapprovedReduction } from "../useUnapprovedReduction";
+import { useWakeLock } from "../useWakeLock";
+import CartSummary from "./CartSummary";
 import TenderForm from "./TenderForm";
 import { useChargeProgress } from "./useChargeProgress";
 
@@ -21,9 +22,7 @@ export default function PaymentScreen({ navigation }) {
   const totals = useCartTotals(cart);
   const unapprovedAmount = useUnapprovedReduction(cart, totals);
   const pendingTender = useChargeProgress(cart, totals);
-  const [handleCancelCharge, isCancelling] = useAction(() =>
-    cancelTender(register, cart, pendingTender),
-  );
+  useWakeLock();
 
   useEffect(() => {
     if (isCompleted) navigation.replace("SaleComplete", { saleId });
@@ -53,15 +52,20 @@ export default function PaymentScreen({ navigation }) {
       onPress: handleHold,
     });
   }
-  if (pendingTender) {
-    const action = {
-      label: t("payment.cancelCharge"),
-      isBusy: isCancelling,
-      onPress: handleCancelCharge,
-    };
-    return renderNotice("charging", "qr-code-outline", action);
+  if (!pendingTender) {
+    if (cart.lines.length === 0) return renderNotice("empty", "cart-outline", backAction);
+    if (unapprovedAmount > 0) return renderNotice("unapproved", "lock-closed-outline", backAction);
   }
-  if (cart.lines.length === 0) return renderNotice("empty", "cart-outline", backAction);
-  if (unapprovedAmount > 0) return renderNotice("unapproved", "lock-closed-outline", backAction);
-  return <TenderForm key={totals.remainingAmount} cart={cart} totals={totals} />;
+  return (
+    <Screen>
+      <SplitView pane={<CartSummary totals={totals} />}>
+        <TenderForm
+          key={totals.remainingAmount}
+          cart={cart}
+          totals={totals}
+          pendingTender={pendingTender}
+        />
+      </SplitView>
+    </Screen>
+  );
 }

@@ -10,5 +10,8 @@ export const useStyles = createStyles(({ colors, spacing, typography }) => ({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
-  pointsCard: { paddingVertical: spacing.xs },
+  longInput: typography.heading,
+  shortContent: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  shortCard: { paddingVertical: spacing.xs },
+  quickAmount: { flexGrow: 1, paddingHorizontal: spacing.sm },
 }));

@@ -5,6 +5,8 @@ import Card from "../../../components/atoms/Card/Card";
 import AmountHero from "../../../components/molecules/AmountHero/AmountHero";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
 import ScrollBody from "../../../components/molecules/ScrollBody/ScrollBody";
+import { sumAmounts } from "../../../domain/money";
+import { listRefundPayouts } from "../../../domain/refunds";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useDevice, useReceiptStatus } from "../../../hooks/useHardware";
 import { useRecord } from "../../../hooks/useRegister";
@@ -24,6 +26,7 @@ export default function SaleSummary({ sale }) {
   const receipt = useSaleReceipt(sale, member);
   const receiptStatus = useReceiptStatus(sale.id);
   const paidAmount = formatMoney(sale.total + sale.cashRounding);
+  const outcome = getOutcome(sale, exchangeRefund);
   const details = [
     sale.change > 0 && t("saleComplete.paidAmount", { amount: paidAmount }),
     describeMethods(t, sale),
@@ -33,8 +36,8 @@ export default function SaleSummary({ sale }) {
   return (
     <ScrollBody>
       <AmountHero
-        label={t(sale.change > 0 ? "saleComplete.changeDue" : "saleComplete.paidInFull")}
-        amount={sale.change > 0 ? formatMoney(sale.change) : paidAmount}
+        label={t(outcome.labelKey)}
+        amount={formatMoney(outcome.amount)}
         detail={details.filter(Boolean).join(" · ")}
       />
       {exchangeRefund && <RefundDestinations refund={exchangeRefund} />}
@@ -67,4 +70,13 @@ export default function SaleSummary({ sale }) {
       <ReceiptActions {...receipt} isReprint={receiptStatus !== "notPrinted"} />
     </ScrollBody>
   );
+}
+
+/** Returns what the cashier has to hand back, or else what was paid. */
+function getOutcome(sale, exchangeRefund) {
+  const payouts = exchangeRefund ? listRefundPayouts(exchangeRefund) : [];
+  const payoutAmount = sumAmounts(payouts, (payout) => payout.amount);
+  if (payoutAmount > 0) return { labelKey: "saleComplete.giveBack", amount: payoutAmount };
+  if (sale.change > 0) return { labelKey: "saleComplete.changeDue", amount: sale.change };
+  return { labelKey: "saleComplete.paidInFull", amount: sale.total + sale.cashRounding };
 }

@@ -8,6 +8,7 @@ import { useRecord } from "../../../hooks/useRegister";
 import SaleDetailContent from "../../sales/SaleDetail/SaleDetailContent";
 import ScanListener from "../../shared/ScanListener";
 import Screen from "../../shared/Screen";
+import { useWakeLock } from "../useWakeLock";
 import SaleSummary from "./SaleSummary";
 
 export default function SaleCompleteScreen({ route }) {
@@ -17,6 +18,7 @@ export default function SaleCompleteScreen({ route }) {
   const scanIntoCart = useCartScanner();
   const sale = useRecord("sales", saleId);
   const startNewSale = () => openTab("Checkout");
+  useWakeLock();
 
   function handleScan(text) {
     scanIntoCart(text);

@@ -53,7 +53,11 @@ export default function TopUpSheet({ member, onClose }) {
   }
   if (isCharging) {
     return (
-      <Sheet title={t("payment.chargingTitle")} subtitle={member.name} onClose={onClose}>
+      <Sheet
+        title={t("payment.chargingTitle", { amount: formatMoney(topUp.amount) })}
+        subtitle={member.name}
+        onClose={onClose}
+      >
         <AmountHero
           icon="time-outline"
           tone="brand"

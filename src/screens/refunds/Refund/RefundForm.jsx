@@ -76,7 +76,12 @@ export default function RefundForm({ sale }) {
         </Card>
         <Card gap="xs">
           <FieldFrame label={t("common.reason")}>
-            <ChipRow options={reasonOptions} value={refund.reason} onChange={draft.selectReason} />
+            <ChipRow
+              isWrapping
+              options={reasonOptions}
+              value={refund.reason}
+              onChange={draft.selectReason}
+            />
           </FieldFrame>
           <SwitchRow
             label={t("refunds.restock")}

@@ -7,6 +7,7 @@ import ChipRow from "../../../components/molecules/ChipRow/ChipRow";
 import DateField from "../../../components/molecules/DateField/DateField";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { useCollection } from "../../../hooks/useRegister";
+import { describeStaff } from "../../../i18n/staffText";
 import { METHOD_ICONS } from "../../shared/paymentMethods";
 
 const STATUSES = ["completed", "partially_refunded", "refunded"];
@@ -17,10 +18,7 @@ export default function FilterSheet({ choices, onChange, onClose }) {
   const optionsByName = {
     status: STATUSES.map((value) => ({ value, label: t(`sales.statuses.${value}`) })),
     method: Object.keys(METHOD_ICONS).map((value) => ({ value, label: t(`methods.${value}`) })),
-    cashierId: staffMembers.map(({ id, name, role }) => ({
-      value: id,
-      label: name || t(`roles.${role}`),
-    })),
+    cashierId: staffMembers.map((staff) => ({ value: staff.id, label: describeStaff(t, staff) })),
   };
   const getChoiceProps = (name) => ({
     label: t(`sales.filterLabels.${name}`),
@@ -40,6 +38,7 @@ export default function FilterSheet({ choices, onChange, onClose }) {
       {Object.entries(optionsByName).map(([name, options]) => (
         <FieldFrame key={name} label={t(`sales.filterLabels.${name}`)}>
           <ChipRow
+            isWrapping
             {...getChoiceProps(name)}
             options={[{ value: "", label: t("common.all") }, ...options]}
           />

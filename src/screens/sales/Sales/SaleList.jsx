@@ -38,7 +38,7 @@ export default function SaleList({ filters, selectedId, onSelect }) {
   const notice = <OlderSalesNotice query={query} />;
   if (isLoading) return <SkeletonList />;
   if (sales.length === 0 && Object.keys(filters).length > 0)
-    return <NoMatchState>{notice}</NoMatchState>;
+    return <NoMatchState message={t("sales.noMatchMessage")}>{notice}</NoMatchState>;
   if (sales.length === 0) {
     const action = {
       icon: "cart-outline",

@@ -31,6 +31,9 @@ export default function SettingsScreen({ navigation }) {
               {...appearance}
               trailing={Badge && <Badge />}
               title={t(`routes.${routeName}`)}
+              subtitle={t(`settings.hints.${routeName}`)}
+              aria-label={t(`routes.${routeName}`)}
+              accessibilityHint={t(`settings.hints.${routeName}`)}
               onPress={() => navigation.navigate(routeName)}
             />
           ))}

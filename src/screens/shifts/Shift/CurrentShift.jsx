@@ -12,6 +12,7 @@ import SummaryRow from "../../../components/molecules/SummaryRow/SummaryRow";
 import { calculateExpectedCash } from "../../../domain/shifts";
 import { useLayoutContext } from "../../../hooks/useLayoutContext";
 import { useCollection } from "../../../hooks/useRegister";
+import { describeStaff } from "../../../i18n/staffText";
 import { describeCashEntry, describeCashLines, describeSalesLines } from "../shiftText";
 import { useSalesSummary } from "../useSalesSummary";
 
@@ -24,7 +25,7 @@ export default function CurrentShift({ shift, onOpenForm, onReport }) {
   const salesSummary = useSalesSummary(shift);
   const renderLine = (line) => <SummaryRow key={line.label} {...line} />;
   const describeAuthor = (staffId, timeText) =>
-    [timeText, staffMembers.get(staffId)?.name].filter(Boolean).join(" · ");
+    [timeText, describeStaff(t, staffMembers.get(staffId))].filter(Boolean).join(" · ");
 
   function renderEntry(entry) {
     const { label, value } = describeCashEntry(context, entry);

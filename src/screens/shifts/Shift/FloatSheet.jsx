@@ -30,6 +30,7 @@ export default function FloatSheet({ isShiftOpen, onClose }) {
         name="openingFloat"
         label={t("shifts.kinds.float")}
         hint={t("shifts.floatHint")}
+        onSubmitEditing={form.submitForm}
       />
     </FormSheet>
   );

@@ -20,6 +20,7 @@ import {
   useRegister,
   useStoreSettings,
 } from "../../../hooks/useRegister";
+import { describeStaff } from "../../../i18n/staffText";
 import QueryContent from "../../shared/QueryContent";
 import { describeDifference } from "../shiftText";
 
@@ -91,7 +92,7 @@ function ShiftRow({ shift, onPress }) {
   return (
     <ListRow
       title={`${formatters.formatTime(openedAt)} – ${describeEnd()}`}
-      subtitle={[staff?.name, registerName].filter(Boolean).join(" · ")}
+      subtitle={[describeStaff(t, staff), registerName].filter(Boolean).join(" · ")}
       value={formatters.formatMoney(shift.countedCash ?? calculateExpectedCash(shift))}
       badge={<Pill {...badge} />}
       onPress={onPress}

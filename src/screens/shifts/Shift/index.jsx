@@ -79,7 +79,9 @@ export default function ShiftScreen() {
         )}
       </SplitView>
       {formName === "float" && <FloatSheet isShiftOpen={shift !== null} onClose={closeForm} />}
-      {formName in CASH_ENTRY_ICONS && <CashEntrySheet kind={formName} onClose={closeForm} />}
+      {formName in CASH_ENTRY_ICONS && shift && (
+        <CashEntrySheet kind={formName} shift={shift} onClose={closeForm} />
+      )}
       {formName === "close" && shift && (
         <CloseSheet shift={shift} onSave={setReportedShift} onClose={closeForm} />
       )}

@@ -9,6 +9,7 @@ import { useServices } from "../../../hooks/useApp";
 import { useConfirmedAction } from "../../../hooks/useConfirmedAction";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useCollection, useIsOnline, useRegister } from "../../../hooks/useRegister";
+import { describeStaff } from "../../../i18n/staffText";
 
 export default function RegisterList({ registers, onChanged }) {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ export default function RegisterList({ registers, onChanged }) {
     const isThisDevice = id === registerId;
     const details = [
       staffIds
-        .map((staffId) => staffMembers.get(staffId)?.name)
+        .map((staffId) => describeStaff(t, staffMembers.get(staffId)))
         .filter(Boolean)
         .join(", "),
       lastSyncedAt

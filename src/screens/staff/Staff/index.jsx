@@ -48,7 +48,8 @@ export default function StaffScreen() {
     <StaffRow
       key={invitation.id}
       staff={invitation}
-      subtitle={formatPhone(invitation.phone, country)}
+      subtitle={`${t(`roles.${invitation.role}`)} · ${formatPhone(invitation.phone, country)}`}
+      badge={null}
       trailing={
         <IconButton
           icon="close"

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useNotices, useSessionState } from "../../../hooks/useApp";
 import { useCurrentStaff, useRegister } from "../../../hooks/useRegister";
+import { describeStaff } from "../../../i18n/staffText";
 import PinSheet from "../PinSheet";
 import ColleagueSignIn from "./ColleagueSignIn";
 import NewPinSheet from "./NewPinSheet";
@@ -39,21 +40,19 @@ export default function StepSheet({ step, onStep }) {
       return (
         <PinSheet title={t("staff.currentPin")} onPin={handleCurrentPin} onClose={handleClose} />
       );
-    case "newPin": {
-      const name = currentStaff.name || t(`roles.${currentStaff.role}`);
+    case "newPin":
       return (
         <NewPinSheet
-          subtitle={t("staff.ownPinHint", { name })}
+          subtitle={t("staff.ownPinHint", { name: describeStaff(t, currentStaff) })}
           onChosen={handleNewPin}
           onClose={handleClose}
         />
       );
-    }
     case "unlock":
       return (
         <PinSheet
           title={t("staff.enterPin")}
-          subtitle={step.staff.name}
+          subtitle={describeStaff(t, step.staff)}
           onPin={handleUnlock}
           onClose={handleClose}
         />

@@ -9,6 +9,7 @@ import { useNotices } from "../../../hooks/useApp";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useCollection, useRegister } from "../../../hooks/useRegister";
 import { describeError } from "../../../i18n/errorText";
+import { describeStaff } from "../../../i18n/staffText";
 import { enqueueOperation } from "../../../state/operations";
 import { describeOperation } from "./operationText";
 
@@ -36,7 +37,9 @@ export default function AttentionList({ rejections, flags }) {
     />
   );
   const describeOrigin = (staffId, time) =>
-    [staffMembers.get(staffId)?.name, formatters.formatDateTime(time)].filter(Boolean).join(" · ");
+    [describeStaff(t, staffMembers.get(staffId)), formatters.formatDateTime(time)]
+      .filter(Boolean)
+      .join(" · ");
 
   function renderRejection(rejection) {
     return (

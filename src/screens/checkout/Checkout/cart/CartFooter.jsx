@@ -4,25 +4,19 @@ import AppText from "../../../../components/atoms/AppText/AppText";
 import Button from "../../../../components/atoms/Button/Button";
 import Row from "../../../../components/atoms/Row/Row";
 import FooterBar from "../../../../components/molecules/FooterBar/FooterBar";
-import SummaryRow from "../../../../components/molecules/SummaryRow/SummaryRow";
-import { countItems } from "../../../../domain/cart";
 import { useFormatters } from "../../../../hooks/useFormatters";
-import { useRecord, useRegister, useStoreSettings } from "../../../../hooks/useRegister";
+import { useRecord, useRegister } from "../../../../hooks/useRegister";
 import { switchCart } from "../../../../state/cart";
 import { useLayout } from "../../../../theme";
+import CartSubtotals from "../../CartSubtotals";
 import PayButton from "./PayButton";
 
 export default function CartFooter({ cart, totals }) {
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const register = useRegister();
-  const { isTaxIncluded } = useStoreSettings();
   const { formatMoney } = useFormatters();
   const hintPromotion = useRecord("promotions", totals.spendHint?.promoId);
-  const savingKinds = [...new Set(totals.savings.map((saving) => t(`savings.${saving.kind}`)))];
-  const renderAmount = (label, amount, color) => (
-    <SummaryRow variant="caption" color={color} label={label} value={formatMoney(amount)} />
-  );
 
   return (
     <FooterBar isAboveTabBar={!isWide}>
@@ -34,15 +28,7 @@ export default function CartFooter({ cart, totals }) {
           })}
         </AppText>
       )}
-      {renderAmount(
-        t("checkout.subtotal", { count: countItems(cart.lines) }),
-        totals.subtotal,
-        "secondary",
-      )}
-      {totals.discount > 0 && renderAmount(savingKinds.join(" · "), -totals.discount, "success")}
-      {totals.tax > 0 && !isTaxIncluded && renderAmount(t("receipt.tax"), totals.tax, "secondary")}
-      {totals.exchangeCredit > 0 &&
-        renderAmount(t("receipt.exchangeCredit"), -totals.exchangeCredit, "info")}
+      <CartSubtotals totals={totals} />
       <Row>
         <Button
           variant="secondary"

@@ -3,35 +3,34 @@ import { useTranslation } from "react-i18next";
 
 import Stack from "../../../../components/atoms/Stack/Stack";
 import Banner from "../../../../components/molecules/Banner/Banner";
-import EmptyState from "../../../../components/molecules/EmptyState/EmptyState";
 import { useCartTotals } from "../../../../hooks/useCartTotals";
 import { useFormatters } from "../../../../hooks/useFormatters";
-import { useCartState, useScanState, useSyncData } from "../../../../hooks/useRegister";
+import { useCartState, useScanState } from "../../../../hooks/useRegister";
 import CartActions from "./CartActions";
 import CartFooter from "./CartFooter";
 import CartLines from "./CartLines";
+import EmptyCart from "./EmptyCart";
 import { useStyles } from "./styles";
 
-/** The cart above its totals. On a phone, `replacement` takes the place of the lines. */
-function CartPanel({ replacement }) {
+/** The cart above its totals. On a phone, `replacement` is shown instead of the lines. */
+function CartPanel({ replacement, onOpenCamera }) {
   const cart = useCartState((state) => state.cart);
   const totals = useCartTotals(cart);
   return (
     <>
       <Stack isFlexible gap="none">
-        {replacement || <CartContents cart={cart} totals={totals} />}
+        {replacement || <CartContents cart={cart} totals={totals} onOpenCamera={onOpenCamera} />}
       </Stack>
       <CartFooter cart={cart} totals={totals} />
     </>
   );
 }
 
-function CartContents({ cart, totals }) {
+function CartContents({ cart, totals, onOpenCamera }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatMoney } = useFormatters();
   const isLookingUp = useScanState((scans) => scans.lookupCount > 0);
-  const hasProducts = useSyncData((data) => data.records.products.size > 0);
   const { exchange } = cart;
 
   return (
@@ -58,15 +57,7 @@ function CartContents({ cart, totals }) {
       <Stack isFlexible gap="none">
         {/* The list stays mounted, so that the first scan of a sale only adds a row. */}
         <CartLines cart={cart} totals={totals} />
-        {cart.lines.length === 0 && (
-          <Stack style={styles.emptyOverlay}>
-            <EmptyState
-              icon="barcode-outline"
-              title={t(hasProducts ? "checkout.emptyTitle" : "checkout.firstProductTitle")}
-              message={t(hasProducts ? "checkout.emptyMessage" : "checkout.firstProductMessage")}
-            />
-          </Stack>
-        )}
+        {cart.lines.length === 0 && <EmptyCart onOpenCamera={onOpenCamera} />}
       </Stack>
     </>
   );

@@ -53,7 +53,9 @@ function ProductTiles() {
   return (
     <>
       <View style={styles.filters}>
-        <ChipRow options={options} value={filter.value} onChange={setChosenFilter} />
+        {options.length > 1 && (
+          <ChipRow options={options} value={filter.value} onChange={setChosenFilter} />
+        )}
       </View>
       <FlashList
         key={filter.value}

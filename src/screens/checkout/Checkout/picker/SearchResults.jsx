@@ -4,27 +4,22 @@ import { useTranslation } from "react-i18next";
 import CardList from "../../../../components/molecules/CardList/CardList";
 import NoMatchState from "../../../../components/molecules/NoMatchState/NoMatchState";
 import { searchProducts } from "../../../../domain/productSearch";
-import { useDebouncedValue } from "../../../../hooks/useDebouncedValue";
 import { useCollection } from "../../../../hooks/useRegister";
 import ProductRow from "../../../shared/ProductRow";
 
-// Longer than the gap between a scanner's keys, so that a scan runs no search.
-const SEARCH_DELAY_MS = 60;
+const TYPED_BARCODE_PATTERN = /^\d{8,}$/;
 // Results are rarely scrolled, so one pass draws a screenful and little is mounted beyond it.
 const LIST_PROPS = { overrideProps: { initialDrawBatchSize: 10 }, drawDistance: 100 };
 
-export default function SearchResults({ query, onSelect, onCreate }) {
+export default function SearchResults({ query, onSelect, onCreate, onLookUp }) {
   const { t } = useTranslation();
   const products = useCollection("products");
-  const settledQuery = useDebouncedValue(query, SEARCH_DELAY_MS, "");
-  const matches = useMemo(
-    () => settledQuery && searchProducts(products, settledQuery),
-    [products, settledQuery],
-  );
+  const matches = useMemo(() => searchProducts(products, query), [products, query]);
 
-  if (!matches) return null;
   if (matches.length === 0) {
-    const action = { icon: "add", label: t("checkout.addAsNew"), onPress: () => onCreate(query) };
+    const action = TYPED_BARCODE_PATTERN.test(query)
+      ? { icon: "barcode-outline", label: t("checkout.lookUp"), onPress: () => onLookUp(query) }
+      : { icon: "add", label: t("checkout.addAsNew"), onPress: () => onCreate(query) };
     return <NoMatchState action={action} />;
   }
   return (

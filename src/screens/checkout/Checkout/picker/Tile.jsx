@@ -1,11 +1,14 @@
+import { View } from "react-native";
+
 import AppText from "../../../../components/atoms/AppText/AppText";
 import Icon from "../../../../components/atoms/Icon/Icon";
 import Row from "../../../../components/atoms/Row/Row";
 import Stack from "../../../../components/atoms/Stack/Stack";
 import Touchable from "../../../../components/atoms/Touchable/Touchable";
+import { countItems } from "../../../../domain/cart";
 import { getLowestPrice } from "../../../../domain/products";
 import { useFormatters } from "../../../../hooks/useFormatters";
-import { useRecord } from "../../../../hooks/useRegister";
+import { useCartState, useRecord } from "../../../../hooks/useRegister";
 import { useLayout } from "../../../../theme";
 import ProductThumbnail from "../../../shared/ProductThumbnail";
 import { useStyles } from "./styles";
@@ -13,7 +16,7 @@ import { useStyles } from "./styles";
 export function ProductTile({ product, onPress }) {
   const { isWide } = useLayout();
   const styles = useStyles();
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatUnit } = useFormatters();
   const category = useRecord("categories", product.categoryId);
   return (
     <Touchable style={styles.tile} onPress={onPress}>
@@ -32,10 +35,31 @@ export function ProductTile({ product, onPress }) {
           </AppText>
           <AppText variant="strong" isNumeric>
             {formatMoney(getLowestPrice(product))}
+            {product.weighed && (
+              <AppText
+                variant="caption"
+                color="secondary"
+              >{`/${formatUnit(product.mainUnit)}`}</AppText>
+            )}
           </AppText>
         </Row>
       </Stack>
+      {!isWide && <CartCountBadge productId={product.id} />}
     </Touchable>
+  );
+}
+
+/** Confirms a tap on a phone, where the tiles hide the cart. */
+function CartCountBadge({ productId }) {
+  const styles = useStyles();
+  const qty = useCartState(({ cart }) =>
+    countItems(cart.lines.filter((line) => line.productId === productId)),
+  );
+  if (qty === 0) return null;
+  return (
+    <View style={styles.badge}>
+      <AppText variant="micro" color="onBrand" isNumeric>{`× ${qty}`}</AppText>
+    </View>
   );
 }
 

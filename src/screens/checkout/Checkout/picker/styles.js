@@ -21,6 +21,15 @@ export const useStyles = createStyles(({ colors, spacing, radius }) => ({
     borderStyle: "dashed",
     borderColor: colors.brandMuted,
   },
+  badge: {
+    position: "absolute",
+    top: spacing.sm,
+    right: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brand,
+  },
   picture: { height: 64 },
   widePicture: { height: 104 },
 }));

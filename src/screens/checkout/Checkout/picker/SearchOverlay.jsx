@@ -1,22 +1,21 @@
 import { View } from "react-native";
 
 import Stack from "../../../../components/atoms/Stack/Stack";
-import ProductTiles from "./ProductTiles";
 import SearchResults from "./SearchResults";
 import { useStyles } from "./styles";
 
-/** Results cover the tiles, so that a code typed by a scanner does not mount the tiles again. */
-export default function ProductPicker({ query, hasTiles, onSelect, onCreate }) {
+/** Covers the children, which stay mounted, with the results of a non-empty `query`. */
+export default function SearchOverlay({ query, children, ...props }) {
   const styles = useStyles();
   const isSearching = query !== "";
   return (
     <Stack isFlexible>
       <Stack isFlexible gap="none" aria-hidden={isSearching} inert={isSearching}>
-        {hasTiles && <ProductTiles />}
+        {children}
       </Stack>
       {isSearching && (
         <View style={styles.results}>
-          <SearchResults query={query} onSelect={onSelect} onCreate={onCreate} />
+          <SearchResults query={query} {...props} />
         </View>
       )}
     </Stack>
