@@ -63,7 +63,8 @@ def select_staff_exceptions(period: Period) -> Query:
         .where(period.build_filter(Sale.created_at), Sale.discount > 0, savings.c.kind == "manual"),
         select_part(Sale.cashier_id, discount_amount=price_cut)
         .join_from(Sale, Sale.lines)
-        .where(period.build_filter(SaleLine.created_at), SaleLine.unit_price < SaleLine.list_price),
+        .where(period.build_filter(Sale.created_at), period.build_filter(SaleLine.created_at))
+        .where(SaleLine.unit_price < SaleLine.list_price),
         select_part(Refund.staff_id, refund_count=1, refund_amount=Refund.amount).where(
             match_active_refunds(period)
         ),

@@ -4,7 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 
 from awning.errors import build_validation_error
-from awning.reports import audit_breakdowns, expenses, line_breakdowns, sale_breakdowns
+from awning.reports import audit_breakdowns, expenses, line_breakdowns, sale_breakdowns, waste
 from awning.reports.facts import Figures, Query, fetch_rows
 from awning.reports.periods import Period
 
@@ -31,6 +31,7 @@ BREAKDOWNS = {
     "category": Breakdown(line_breakdowns.select_categories, "net_sales"),
     "tax": Breakdown(line_breakdowns.select_tax_rates, "tax_amount"),
     "stock": Breakdown(line_breakdowns.select_stock_values, "cost_value", has_period=False),
+    "waste": Breakdown(waste.select_wasted_products, "cost_value"),
     "tender": Breakdown(audit_breakdowns.select_tenders, "amount"),
     "staff": Breakdown(audit_breakdowns.select_staff_exceptions, "amount"),
     "expense": Breakdown(expenses.select_expense_categories, "amount"),

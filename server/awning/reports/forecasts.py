@@ -7,7 +7,7 @@ from math import ceil
 
 from awning.money import prorate_amount
 from awning.reports.facts import Figures
-from awning.reports.periods import Period, count_month_days, get_store_day, get_today
+from awning.reports.periods import ONE_DAY, Period, count_month_days, get_first_sale_day, get_today
 from awning.reports.profit import calculate_gross_profit, calculate_profit
 from awning.stores.models import Store
 
@@ -27,11 +27,14 @@ class PaybackStatus(StrEnum):
 
 
 def calculate_break_even(store: Store) -> Figures:
-    """The pace is the month's gross profit per day, with today as a whole day."""
+    """The pace is the month's gross profit per day since the first sale, with today as a whole."""
     today = get_today(store)
-    figures = calculate_gross_profit(Period(store, today.replace(day=1), today))
+    first_sale_day = min(get_first_sale_day(store) or today, today)
+    elapsed = Period(store, max(today.replace(day=1), first_sale_day), today)
+    trading_day_count = elapsed.day_count + count_month_days(today) - today.day
+    figures = calculate_gross_profit(elapsed)
     gross_profit, fixed_cost = figures["gross_profit"], store.monthly_fixed_cost
-    projected_profit = gross_profit * count_month_days(today) // today.day
+    projected_profit = gross_profit * trading_day_count // elapsed.day_count
     expected_on = None
     if fixed_cost == 0:
         status = BreakEvenStatus.NO_FIXED_COST
@@ -39,7 +42,8 @@ def calculate_break_even(store: Store) -> Figures:
         status = BreakEvenStatus.REACHED
     elif projected_profit >= fixed_cost:
         status = BreakEvenStatus.ON_PACE
-        expected_on = today.replace(day=ceil(Fraction(fixed_cost * today.day, gross_profit)))
+        required_day_count = ceil(Fraction(fixed_cost * elapsed.day_count, gross_profit))
+        expected_on = elapsed.first_day + (required_day_count - 1) * ONE_DAY
     else:
         status = BreakEvenStatus.BEHIND
     return {
@@ -56,8 +60,8 @@ def calculate_break_even(store: Store) -> Figures:
 
 def calculate_payback(store: Store) -> Figures:
     net_profit = monthly_net_profit = 0
-    if store.first_sale_at:
-        period = Period(store, get_store_day(store, store.first_sale_at), get_today(store))
+    if first_sale_day := get_first_sale_day(store):
+        period = Period(store, first_sale_day, get_today(store))
         net_profit = calculate_profit(period)["net_profit"]
         month_count = period.month_count
         monthly_net_profit = prorate_amount(

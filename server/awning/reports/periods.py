@@ -72,5 +72,9 @@ def get_today(store: Store) -> date:
     return get_store_day(store, get_current_time())
 
 
+def get_first_sale_day(store: Store) -> date | None:
+    return get_store_day(store, store.first_sale_at) if store.first_sale_at else None
+
+
 def count_month_days(day: date) -> int:
     return monthrange(day.year, day.month)[1]

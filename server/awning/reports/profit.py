@@ -1,8 +1,10 @@
 """The profit statement, from sales down to net profit."""
 
+from dataclasses import replace
+from datetime import date
+
 from sqlalchemy import func, select
 
-from awning.inventory.models import MoveReason, StockMove
 from awning.money import prorate_amount
 from awning.reports.expenses import IS_DEDUCTED, match_expenses
 from awning.reports.facts import (
@@ -15,12 +17,10 @@ from awning.reports.facts import (
     sum_refunds,
 )
 from awning.reports.models import Expense
-from awning.reports.periods import Period
+from awning.reports.periods import Period, get_first_sale_day
+from awning.reports.waste import WASTE_COST, match_waste
 from awning.sales.models import Sale
 from awning.top_ups.models import TopUp
-
-# A first count ("opening") and a return to the supplier are not losses.
-WASTE_REASONS = ("expired", "damaged", "lost", "ownUse", "count")
 
 
 def compare_profit(period: Period) -> Figures:
@@ -33,9 +33,7 @@ def compare_profit(period: Period) -> Figures:
 def calculate_profit(period: Period) -> Figures:
     figures = calculate_gross_profit(period)
     deductions = {name: int(value) for name, value in fetch_row(_select_deductions(period)).items()}
-    deductions["fixed_cost"] = prorate_amount(
-        period.store.monthly_fixed_cost, *period.month_count.as_integer_ratio()
-    )
+    deductions["fixed_cost"] = _calculate_fixed_cost(period)
     net_profit = figures["gross_profit"] - sum(deductions.values())
     return {**figures, **deductions, "net_profit": net_profit}
 
@@ -51,15 +49,18 @@ def calculate_gross_profit(period: Period) -> dict[str, int]:
     }
 
 
+def _calculate_fixed_cost(period: Period) -> int:
+    """Days before the store opened bear none. A sale before `opened_on` shows that it was open."""
+    store = period.store
+    opening_day = min(store.opened_on or date.min, get_first_sale_day(store) or date.max)
+    open_period = replace(period, first_day=max(period.first_day, opening_day))
+    return prorate_amount(store.monthly_fixed_cost, *open_period.month_count.as_integer_ratio())
+
+
 def _select_deductions(period: Period) -> Query:
     sale_fees = select(sum_column(Sale.fee)).where(period.build_filter(Sale.created_at))
     top_up_fees = select(sum_column(TopUp.fee)).where(period.build_filter(TopUp.created_at))
-    waste = select(sum_column(-StockMove.qty * StockMove.unit_cost, "waste")).where(
-        period.build_filter(StockMove.occurred_at),
-        StockMove.reason == MoveReason.ADJUST,
-        StockMove.adjustment_reason.in_(WASTE_REASONS),
-        StockMove.qty < 0,
-    )
+    waste = select(sum_column(WASTE_COST, "waste")).where(match_waste(period))
     expenses = select(sum_column(Expense.amount)).where(match_expenses(period), IS_DEDUCTED)
     return select(
         (sale_fees.scalar_subquery() + top_up_fees.scalar_subquery()).label("fees"),

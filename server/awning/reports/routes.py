@@ -78,10 +78,10 @@ def assess_feasibility(plan: Payload) -> Figures:
 @require_role(*OWNER_ROLES)
 @blueprint.arguments(schemas.ReportExportQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, {"type": "string", "format": "binary"}, content_type=MIME_TYPES["xlsx"])
-def export_report(report: str, sort_by: str | None, **days: date) -> Response:
-    """Return every row of a report as an xlsx file."""
+def export_report(report: str, sort_by: str | None, language: str, **days: date) -> Response:
+    """Return every row of a report as an xlsx file, with its titles in `language`."""
     period = build_period(get_current_actor().store_id, **days)
-    content = BytesIO(exports.export_report(period, report, sort_by))
+    content = BytesIO(exports.export_report(period, report, sort_by, language))
     return send_file(
         content, MIME_TYPES["xlsx"], as_attachment=True, download_name=f"{report}.xlsx"
     )

@@ -2,6 +2,7 @@ from typing import Any
 
 from marshmallow import fields, post_load, validate
 
+from awning.languages import LanguageSchema
 from awning.reports.breakdowns import BREAKDOWNS
 from awning.reports.feasibility import Verdict
 from awning.reports.forecasts import BreakEvenStatus, PaybackStatus
@@ -49,7 +50,7 @@ class BreakdownQuerySchema(SortedQuerySchema):
     group_by = fields.String(required=True, validate=validate.OneOf(list(BREAKDOWNS)))
 
 
-class ReportExportQuerySchema(SortedQuerySchema):
+class ReportExportQuerySchema(SortedQuerySchema, LanguageSchema):
     report = fields.String(required=True, validate=validate.OneOf(EXPORT_NAMES))
 
 
@@ -75,7 +76,8 @@ class BreakdownFiguresSchema(CamelCaseSchema):
     tax_amount = TotalField()
     top_up_amount = TotalField()
     deducted_amount = TotalField()
-    cost_value = TotalField()
+    cost_value = TotalField(allow_none=True, metadata={"description": "Null without any cost."})
+    shortfall_amount = TotalField()
     retail_value = TotalField()
 
 

@@ -25,3 +25,8 @@ def get_profit(owner, **query):
 def save_expense(owner, amount, expense_id=None, **fields):
     expense = {"category": "supplies", "amount": amount, "spentOn": "2026-06-05", **fields}
     return owner.request("PUT", f"/expenses/{expense_id or generate_id()}", json=expense)
+
+
+def adjust_stock(owner, product, qty, reason):
+    variant_id = product["variants"][0]["id"]
+    owner.apply("stock.adjust", {"variantId": variant_id, "qty": qty, "reason": reason})

@@ -2,7 +2,14 @@ import pytest
 
 from awning.reports.breakdowns import BREAKDOWNS
 from dev.payloads import build_payment, build_refund, build_sale, build_sale_line, generate_id
-from tests.reports.queries import JUNE, get_breakdown, get_instant, list_figures, save_expense
+from tests.reports.queries import (
+    JUNE,
+    adjust_stock,
+    get_breakdown,
+    get_instant,
+    list_figures,
+    save_expense,
+)
 
 TWO_DAYS = {"firstDay": "2026-06-01", "lastDay": "2026-06-02"}
 
@@ -196,3 +203,20 @@ def test_membership_shows_both_parts_of_the_balance_owed(owner):
         "bonusBalance": 500,
         "points": 0,
     }
+
+
+def test_waste_adds_a_shortfall_to_the_written_off_stock(owner, tea):
+    owner.count_stock(tea, 10, get_instant("06-01T10:00"))
+    owner.count_stock(tea, 8, get_instant("06-02T10:00"))
+    adjust_stock(owner, tea, -1, "expired")
+    adjust_stock(owner, tea, -3, "supplierReturn")
+
+    rows = list_figures(owner, "waste", "name", "qty", "costValue", "shortfallAmount")
+
+    assert rows == [("Tea", 3, 1800, 1200)]
+
+
+def test_waste_without_a_cost_has_no_value(owner):
+    adjust_stock(owner, owner.create_product(stock=5), -2, "damaged")
+
+    assert list_figures(owner, "waste", "qty", "costValue") == [(2, None)]

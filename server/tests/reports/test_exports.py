@@ -1,34 +1,55 @@
+import re
 from io import BytesIO
 
 import pytest
 from openpyxl import load_workbook
 
-from awning.reports.breakdowns import BREAKDOWNS
-from tests.reports.queries import JUNE, save_expense
+from awning.payments.models import PaymentMethod
+from awning.reports.export_cells import MESSAGES
+from awning.reports.forecasts import BreakEvenStatus, PaybackStatus
+from awning.reports.models import ExpenseCategory
+from awning.reports.schemas import EXPORT_NAMES
+from tests.reports.queries import JUNE, adjust_stock, save_expense
 
 
-def export_sheet(owner, report):
-    return load_workbook(BytesIO(owner.get("/reports/export", report=report, **JUNE).data)).active
+def export_sheet(owner, report, **query):
+    response = owner.get("/reports/export", report=report, **JUNE, **query)
+    return load_workbook(BytesIO(response.data)).active
 
 
-@pytest.mark.parametrize("report", BREAKDOWNS)
-def test_every_breakdown_exports_its_rows_under_its_own_title(owner, tea, report):
-    owner.count_stock(tea, 5)
-    savings = [{"kind": "promotion", "name": "Sale", "amount": 1}, {"kind": "manual", "amount": 1}]
-    owner.sell_product(tea, savings=savings, memberId=owner.create_member()["id"])
+@pytest.mark.parametrize("report", EXPORT_NAMES)
+def test_chinese_export_holds_no_english_word(owner, report):
+    tea = owner.create_product(name="绿茶", cost=600, stock=5)
+    savings = [{"kind": "promotion", "name": "特价", "amount": 1}, {"kind": "manual", "amount": 1}]
+    owner.sell_product(tea, savings=savings, memberId=owner.create_member(name="小林")["id"])
+    owner.request("PATCH", f"/staff/{owner.pull('staffMembers')[0]['id']}", json={"name": "老王"})
+    adjust_stock(owner, tea, -1, "expired")
     save_expense(owner, 500)
 
-    sheet = export_sheet(owner, report)
+    rows = list(export_sheet(owner, report, language="zh").values)
 
-    assert sheet["A1"].value == report.capitalize()
-    assert sheet["A2"].value is not None
+    assert rows[1][0] is not None
+    assert [cell for row in rows for cell in row if re.search("[a-z]", str(cell or ""))] == []
+
+
+def test_languages_have_the_same_message_keys():
+    def list_keys(messages):
+        return {name: isinstance(value, dict) and set(value) for name, value in messages.items()}
+
+    assert list_keys(MESSAGES["en"]) == list_keys(MESSAGES["zh"])
+
+
+def test_every_code_has_a_title():
+    codes = {*PaymentMethod, *ExpenseCategory, *BreakEvenStatus, *PaybackStatus}
+
+    assert set(MESSAGES["en"]["codes"]) == codes
 
 
 def test_amounts_are_numbers_in_major_units(owner, tea):
     owner.sell_product(tea, 3)
 
     assert list(export_sheet(owner, "product").values)[:2] == [
-        ("Product", "Unit", "Qty", "Net sales", "Uncosted sales", "Gross profit"),
+        ("Product", "Unit", "Quantity", "Net sales", "Sales with no cost", "Gross profit"),
         ("Tea", "piece", 3, 30, 0, 12),
     ]
 

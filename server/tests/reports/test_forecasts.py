@@ -33,6 +33,15 @@ def test_break_even_rate_and_day_follow_the_pace(owner, gross_profit, expected):
     assert (report["ratePct"], report["status"], report["expectedOn"]) == expected
 
 
+def test_pace_of_a_new_store_starts_at_its_first_sale(create_store):
+    owner = create_store(monthlyFixedCost=1_000_000)
+    earn_gross_profit(owner, 200_000, get_instant("06-09T10:00"))
+
+    report = owner.get("/reports/break-even").json
+
+    assert (report["projectedProfit"], report["expectedOn"]) == (2_200_000, "2026-06-18")
+
+
 def test_zero_fixed_cost_gives_no_rate(owner):
     report = owner.get("/reports/break-even").json
 

@@ -1,12 +1,14 @@
 import pytest
 
 from dev.payloads import build_refund, generate_id
-from tests.reports.queries import JUNE, get_instant, get_profit, list_figures, save_expense
-
-
-def adjust_stock(owner, product, qty, reason):
-    variant_id = product["variants"][0]["id"]
-    owner.apply("stock.adjust", {"variantId": variant_id, "qty": qty, "reason": reason})
+from tests.reports.queries import (
+    JUNE,
+    adjust_stock,
+    get_instant,
+    get_profit,
+    list_figures,
+    save_expense,
+)
 
 
 def test_statement_runs_from_sales_down_to_net_profit(owner, tea):
@@ -76,6 +78,22 @@ def test_fixed_cost_is_spread_over_the_days_of_each_month(owner, first_day, last
     owner.apply("store.update", {"monthlyFixedCost": 86_800})
 
     assert get_profit(owner, firstDay=first_day, lastDay=last_day)["fixedCost"] == expected
+
+
+@pytest.mark.parametrize(
+    ("opened_on", "expected"), [("2020-01-01", 1000), ("2026-06-09", 200), ("2026-07-01", 0)]
+)
+def test_days_before_the_opening_bear_no_fixed_cost(create_store, opened_on, expected):
+    owner = create_store(monthlyFixedCost=3000, openedOn=opened_on)
+
+    assert get_profit(owner)["fixedCost"] == expected
+
+
+def test_sale_before_the_opening_date_starts_the_fixed_cost(create_store):
+    owner = create_store(monthlyFixedCost=3000, openedOn="2026-07-01")
+    owner.sell_product(owner.create_product(), 1, get_instant("06-08T10:00"))
+
+    assert get_profit(owner)["fixedCost"] == 300
 
 
 @pytest.mark.parametrize("fields", [{"isFixedCost": True}, {"category": "stock"}])

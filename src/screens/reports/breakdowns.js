@@ -1,5 +1,6 @@
 // For each grouping: the figure that a row shows, and the further figures of its subtitle.
-// A rise of a neutral figure is neither good nor bad news.
+// A rise of a neutral figure is neither good nor bad news. Overlapping rows share sales, so their
+// further figures have no total.
 export const BREAKDOWNS = {
   time: { figure: "netSales", details: ["saleCount", "refundAmount"] },
   product: { figure: "netSales", details: ["qty", "netSales", "grossProfit", "uncostedSales"] },
@@ -15,9 +16,11 @@ export const BREAKDOWNS = {
     figure: "discountAmount",
     details: ["saleCount", "salesAmount", "grossProfit"],
     isNeutral: true,
+    hasOverlappingRows: true,
   },
   tax: { figure: "taxAmount", details: ["netSales"], isNeutral: true },
   stock: { figure: "costValue", details: ["productCount", "retailValue", "uncostedProductCount"] },
+  waste: { figure: "costValue", details: ["qty", "shortfallAmount"], isNeutral: true },
   staff: {
     figure: "amount",
     details: ["discountAmount", "refundCount", "refundAmount", "flagCount"],
@@ -33,9 +36,10 @@ export const BREAKDOWNS = {
 
 // `context` is the result of `useLayoutContext`.
 
-export function getRowTitle({ t }, groupBy, { id, name }) {
+export function getRowTitle({ t }, groupBy, { id, name, role }) {
   const { titleKeyPrefix } = BREAKDOWNS[groupBy];
   if (titleKeyPrefix) return t(`${titleKeyPrefix}.${id}`);
+  if (role) return name || t(`roles.${role}`);
   return name || t([`reports.${groupBy}.unnamed`, "reports.unnamed"]);
 }
 
@@ -47,10 +51,14 @@ export function formatFigure({ t, formatters }, row, figure) {
   return isCount ? formatters.formatNumber(value) : formatters.formatMoney(value);
 }
 
-/** Joins those of `figures` that are not zero, such as "12 sales · $4.00 refunded". */
-export function describeFigures(context, row, figures) {
+/**
+ * Joins those of `figures` that are not zero, such as "12 sales · $4.00 refunded".
+ * A message with the suffix `_<groupBy>` replaces a figure's usual wording.
+ */
+export function describeFigures(context, row, figures, groupBy) {
   const describeFigure = (figure) =>
     context.t(`reports.details.${figure}`, {
+      context: groupBy,
       count: row[figure],
       value: formatFigure(context, row, figure),
     });

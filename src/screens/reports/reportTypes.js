@@ -26,6 +26,7 @@ export const REPORT_TYPES = {
   tender: defineReport("sales", "card", "success", RankedReport),
   promotion: defineReport("sales", "pricetags", "error", RankedReport),
   stock: defineReport("store", "cube", "info", RankedReport, NO_RANGE),
+  waste: defineReport("store", "trash", "warning", RankedReport),
   member: defineReport("store", "people", "brand", MemberReport),
   cashier: defineReport("store", "person", "success", RankedReport),
   staff: defineReport("store", "shield-checkmark", "error", RankedReport),

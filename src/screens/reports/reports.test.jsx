@@ -85,6 +85,37 @@ test("shows payback as not reached without a net profit", async () => {
   expect(await screen.findByText("Not reached")).toBeOnTheScreen();
 });
 
+test("does not total the sales of promotions that share one", async () => {
+  const figures = { saleCount: 1, salesAmount: 2000, discountAmount: 100 };
+  const totals = { saleCount: 2, salesAmount: 4000, discountAmount: 200 };
+  const rows = ["Markdown", "Multi-buy"].map((name) => ({ id: name, name, ...figures }));
+  const getBreakdown = async () => ({ rows, rowCount: 2, totals, previousTotals: totals });
+
+  await renderReports("report?name=promotion", { getBreakdown });
+
+  await screen.findByText("Markdown");
+  expect(screen.queryByText(/2 sales|\$40\.00/)).toBeNull();
+});
+
+test("words the quantity of waste as lost", async () => {
+  const totals = { qty: 2.5, costValue: 800, shortfallAmount: 160 };
+  const rows = [{ id: "leeks", name: "Leeks", unit: "kg", ...totals }];
+  const getBreakdown = async () => ({ rows, rowCount: 1, totals, previousTotals: totals });
+
+  await renderReports("report?name=waste", { getBreakdown });
+
+  expect(await screen.findByText("2.500 kg lost · $1.60 missing at counts")).toBeOnTheScreen();
+});
+
+test("requests a workbook in the app's language", async () => {
+  const downloadReport = jest.fn().mockRejectedValue(new AppError("timeout", "no response"));
+  await renderReports("report?name=category", { downloadReport });
+
+  await pressButton("Export to Excel");
+
+  expect(downloadReport.mock.calls[0][0]).toMatchObject({ report: "category", language: "en" });
+});
+
 test("repeats a failed expense save with the same id and values", async () => {
   const saveExpense = jest.fn().mockRejectedValueOnce(new AppError("timeout", "no response"));
   await renderReports("report?name=expense", { saveExpense });

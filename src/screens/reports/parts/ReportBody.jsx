@@ -56,10 +56,10 @@ export default function ReportBody({ queries, exportQuery, header, children }) {
 }
 
 function ExportButton({ query }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { api } = useServices();
   const [handleExport, isExporting] = useAction(async () => {
-    const content = await api.reports.downloadReport(query);
+    const content = await api.reports.downloadReport({ ...query, language: i18n.language });
     await shareFile(`${query.report}-report-${query.firstDay}-${query.lastDay}.xlsx`, content);
   });
   return (
