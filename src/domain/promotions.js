@@ -13,3 +13,8 @@ export function getNextPromotionChange(promotions, now) {
     .filter((timestamp) => timestamp > now);
   return Math.min(...timestamps);
 }
+
+/** Returns the fields of `promotion` that a poster or its text can state. */
+export function getPromotionTerms({ name, type, params, productIds, startsAt, endsAt }) {
+  return { name, type, params, productIds, startsAt, endsAt };
+}

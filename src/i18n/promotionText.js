@@ -1,11 +1,3 @@
-const DAY_OPTIONS = { month: "short", day: "numeric" };
-
-export function describeWindow({ formatInstant }, { startsAt, endsAt }) {
-  // The window excludes `endsAt`.
-  const days = [startsAt, Date.parse(endsAt) - 1].map((time) => formatInstant(time, DAY_OPTIONS));
-  return [...new Set(days)].join(" – ");
-}
-
 /** Returns a promotion's offer in a few words, such as "Buy 2 get 1". */
 export function describeOffer(t, { formatMoney, formatPercent }, { type, params }) {
   const percent = formatPercent(params.discountPct ?? 0);

@@ -1,9 +1,9 @@
 from flask_smorest import Blueprint
 
 from awning.auth.access import get_current_actor, require_role
+from awning.languages import LanguageSchema
 from awning.plans import service
 from awning.plans.schemas import PlanListSchema
-from awning.posters.schemas import LanguageSchema
 from awning.stores.context import OWNER_ROLES, Payload
 
 blueprint = Blueprint("plans", __name__)

@@ -1,5 +1,6 @@
 from marshmallow import fields
 
+from awning.posters.schemas import IncompleteTextsSchema
 from awning.promotions.schemas import PromotionSchema
 from awning.schemas import CamelCaseSchema
 
@@ -15,7 +16,7 @@ class EvidenceSchema(CamelCaseSchema):
     ratio = fields.Float()
 
 
-class PlanSchema(CamelCaseSchema):
+class PlanSchema(IncompleteTextsSchema):
     kind = fields.String(required=True)
     promotion = fields.Nested(PromotionSchema, required=True)
     evidence = fields.Nested(EvidenceSchema, required=True)

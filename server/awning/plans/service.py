@@ -99,8 +99,9 @@ def _load_planning_input(store: Store) -> PlanningInput:
 def _build_plan(localizer: Localizer, proposal: Proposal, poster_variation: int) -> Payload:
     store = localizer.store
     weekday = localizer.format_day(proposal.first_day, "weekday")
+    month = localizer.format_day(proposal.first_day, "month_name")
     texts = localizer.messages["plans"][proposal.kind]
-    name, message = (text.format(weekday=weekday) for text in texts)
+    name, message = (text.format(weekday=weekday, month=month) for text in texts)
     # Never added to the session: the app saves it when the owner accepts the plan.
     promotion = Promotion(
         id=uuid4(),
@@ -122,6 +123,7 @@ def _build_plan(localizer: Localizer, proposal: Proposal, poster_variation: int)
         "extra_sales_pct": proposal.calculate_extra_sales_pct(),
         "is_below_cost": proposal.is_below_cost,
         "copy": build_copy(localizer, content, message),
+        "incomplete_texts": content.incomplete_texts,
         "poster_variation": poster_variation,
         "preview_uri": render_preview(content),
     }

@@ -1,11 +1,10 @@
 """Decides every word and picture of a poster. The designs only arrange them."""
 
-import unicodedata
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import cycle, islice
 
-from awning.posters.fonts import remove_missing_characters
+from awning.posters.fonts import has_missing_characters, remove_missing_characters
 from awning.posters.holidays import get_next_date, list_upcoming_holidays
 from awning.posters.line_breaking import shorten_name
 from awning.posters.localization import Localizer, Offer, prevent_line_breaks
@@ -48,7 +47,8 @@ class PosterContent:
     products: list[ProductCard]
     # Today's `day`, `weekday` and `month`.
     today: dict[str, str]
-    has_missing_characters: bool
+    # The store's own texts that lose characters because the fonts lack them.
+    incomplete_texts: tuple[str, ...]
 
     @property
     def pictures(self) -> list[ProductCard]:
@@ -99,7 +99,7 @@ def build_content(localizer: Localizer, options: PosterOptions, subject: Subject
             for index, product in enumerate(subject.products)
         ],
         today={name: localizer.format_day(today, name) for name in ("day", "weekday", "month")},
-        has_missing_characters=any(map(_has_missing_characters, user_texts)),
+        incomplete_texts=tuple(filter(has_missing_characters, dict.fromkeys(user_texts))),
     )
 
 
@@ -127,10 +127,6 @@ def _pick_item(items: Sequence[str], index: int) -> str:
 
 def _prepare_name(name: str) -> str:
     return shorten_name(remove_missing_characters(name))
-
-
-def _has_missing_characters(text: str) -> bool:
-    return remove_missing_characters(text).split() != unicodedata.normalize("NFC", text).split()
 
 
 def _get_subject_name(scene: Scene, subject: Subject) -> str:

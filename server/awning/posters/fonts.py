@@ -87,6 +87,10 @@ def remove_missing_characters(text: str) -> str:
     return " ".join(filter(None, ("".join(filter(typeface.find_font, word)) for word in words)))
 
 
+def has_missing_characters(text: str) -> bool:
+    return remove_missing_characters(text).split() != unicodedata.normalize("NFC", text).split()
+
+
 @lru_cache(maxsize=2048)
 def shape_text(text: str, typeface: Typeface) -> ShapedText:
     glyphs = []

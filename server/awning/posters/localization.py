@@ -1,29 +1,22 @@
 """Poster copy, prices, dates and offers in one language and one store's currency."""
 
-import tomllib
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date, datetime, time, timedelta
 from decimal import Decimal
-from importlib.resources import files
 from typing import Any
+from zoneinfo import ZoneInfo
 
 from babel import Locale
-from babel.dates import format_date
+from babel.dates import format_date, format_datetime
 from babel.localedata import exists as has_locale_data
 from babel.numbers import format_currency, format_decimal
 
+from awning.languages import load_messages
 from awning.posters.line_breaking import MAX_UNBROKEN_WORD_LENGTH
 from awning.promotions.models import Promotion, PromotionType
-from awning.reports.periods import get_store_day
 from awning.stores.models import Store
 
-LANGUAGES = ("en", "zh")
-MESSAGES = {
-    language: tomllib.loads(
-        (files("awning.posters") / "locales" / f"{language}.toml").read_text("utf-8")
-    )
-    for language in LANGUAGES
-}
+MESSAGES = load_messages("awning.posters")
 
 
 @dataclass(frozen=True)
@@ -83,10 +76,25 @@ class Localizer:
         return Offer(figure.format(**values), condition.format(**values), dates)
 
     def _format_window(self, promotion: Promotion) -> str:
-        # The window excludes `ends_at`.
-        times = (promotion.starts_at, promotion.ends_at - timedelta(microseconds=1))
-        days = dict.fromkeys(get_store_day(self.store, time) for time in times)
-        return prevent_line_breaks(" – ".join(self.format_day(day) for day in days))
+        """Give the days of the promotion, and its hours unless it covers whole days."""
+        time_zone = ZoneInfo(self.store.time_zone)
+        start = promotion.starts_at.astimezone(time_zone)
+        end = promotion.ends_at.astimezone(time_zone)
+        has_hours = start.time() != time.min or end.time() != time.min
+        if end.time() == time.min:
+            # The window excludes `ends_at`.
+            end -= timedelta(minutes=1)
+
+        if has_hours:
+            end_pattern_name = "time" if end.date() == start.date() else "day_and_time"
+            texts = [self._format_time(start), self._format_time(end, end_pattern_name)]
+        else:
+            texts = [self.format_day(day) for day in dict.fromkeys([start.date(), end.date()])]
+        return prevent_line_breaks(" – ".join(map(prevent_line_breaks, texts)))
+
+    def _format_time(self, local_time: datetime, pattern_name: str = "day_and_time") -> str:
+        pattern = self.messages["time_patterns"][pattern_name]
+        return format_datetime(local_time, pattern, locale=self.language)
 
 
 def _get_offer_key(promotion: Promotion) -> str:

@@ -25,6 +25,9 @@ class Poster(StoreRecord):
 
     image: Mapped[StoredImage] = relationship(lazy="joined")
 
+    # Not stored: only a poster that was just generated has them.
+    incomplete_texts: tuple[str, ...] = ()
+
     @property
     def image_url(self) -> str:
         return f"/images/{self.image_id}"

@@ -4,11 +4,12 @@ from uuid import UUID
 from flask_smorest import Blueprint
 
 from awning.auth.access import get_current_actor, require_role
+from awning.languages import LanguageSchema
 from awning.posters import service
 from awning.posters.models import Poster
 from awning.posters.schemas import (
+    GeneratedPosterSchema,
     HolidaySchema,
-    LanguageSchema,
     PosterQuerySchema,
     PosterRequestSchema,
     PosterSchema,
@@ -22,7 +23,7 @@ blueprint = Blueprint("posters", __name__)
 @blueprint.post("/posters")
 @require_role(*OWNER_ROLES)
 @blueprint.arguments(PosterRequestSchema)
-@blueprint.response(201, PosterSchema)
+@blueprint.response(201, GeneratedPosterSchema)
 def generate_poster(request: Payload) -> Poster:
     """Render a poster. It is temporary until it is saved."""
     return service.generate_poster(get_current_actor().store_id, request)

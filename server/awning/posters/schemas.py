@@ -1,16 +1,12 @@
 from marshmallow import fields, validate
 
 from awning.images.schemas import ImageSchema
+from awning.languages import LanguageSchema
 from awning.posters.holidays import HOLIDAY_DATES
-from awning.posters.localization import LANGUAGES
 from awning.posters.scenes import Scene
 from awning.schemas import CamelCaseSchema, CountField, IdSchema, OffsetField, TextField, TimeField
 
 MAX_HEADLINE_LENGTH = 80
-
-
-class LanguageSchema(CamelCaseSchema):
-    language = fields.String(load_default="en", validate=validate.OneOf(LANGUAGES))
 
 
 class PosterRequestSchema(LanguageSchema):
@@ -32,6 +28,18 @@ class PosterSchema(IdSchema):
     has_missing_characters = fields.Boolean(required=True)
     is_saved = fields.Boolean(required=True)
     created_at = TimeField(required=True)
+
+
+class IncompleteTextsSchema(CamelCaseSchema):
+    incomplete_texts = fields.List(
+        fields.String(),
+        required=True,
+        metadata={"description": "The store's texts with characters that the fonts lack."},
+    )
+
+
+class GeneratedPosterSchema(PosterSchema, IncompleteTextsSchema):
+    pass
 
 
 class PosterQuerySchema(CamelCaseSchema):

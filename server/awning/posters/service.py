@@ -46,7 +46,8 @@ def generate_poster(store_id: UUID, request: Payload) -> Poster:
         headline=content.headline,
         copy=build_copy(localizer, content, content.message),
         promo_id=subject.promotion.id if subject.promotion else None,
-        has_missing_characters=content.has_missing_characters,
+        has_missing_characters=bool(content.incomplete_texts),
+        incomplete_texts=content.incomplete_texts,
         image=add_image(store_id, render_poster(content, SCENE_FORMATS[scene].pixel_width)),
     )
     db.session.add(poster)

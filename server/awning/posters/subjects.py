@@ -8,10 +8,14 @@ from sqlalchemy import Select, func, select
 from awning.database import get_current_time
 from awning.extensions import db
 from awning.inventory.models import StockLevel
+from awning.posters.fonts import remove_missing_characters
 from awning.posters.scenes import SCENE_FORMATS, Scene
 from awning.products.models import Product, Variant
-from awning.promotions.models import Promotion, PromotionStatus
+from awning.promotions.models import COUNT_PROMOTION_TYPES, Promotion, PromotionStatus
 from awning.stores.models import Store
+
+# The number of top-ranked products that are searched for names that the fonts can draw.
+MAX_CANDIDATE_PRODUCTS = 30
 
 
 @dataclass(frozen=True)
@@ -51,13 +55,17 @@ def load_subject(
 def _is_applicable(promotion: Promotion, product: Product | None) -> bool:
     if promotion.is_deleted or promotion.ends_at <= get_current_time():
         return False
-    return product is None or not promotion.product_ids or product.id in promotion.product_ids
+    if product is None:
+        return True
+    if product.weighed and promotion.type in COUNT_PROMOTION_TYPES:
+        return False
+    return not promotion.product_ids or product.id in promotion.product_ids
 
 
 def _list_featured_products(
     store_id: UUID, promotion: Promotion | None, product_count: int
 ) -> list[Product]:
-    """Prefer products in stock, then those with a photo, favourites and recent sellers."""
+    """Prefer a drawable name, then stock, a photo, favourites and recent sellers."""
     is_available = StockLevel.first_stocked_at.is_(None) | (StockLevel.qty > 0)
     query = (
         select(Product)
@@ -72,8 +80,13 @@ def _list_featured_products(
             func.max(StockLevel.last_sold_at).desc().nulls_last(),
             Product.name,
         )
-        .limit(product_count)
+        .limit(MAX_CANDIDATE_PRODUCTS)
     )
     if promotion and promotion.product_ids:
         query = query.where(Product.id.in_(promotion.product_ids))
-    return list(db.session.scalars(query))
+    if promotion and promotion.type in COUNT_PROMOTION_TYPES:
+        query = query.where(~Product.weighed)
+
+    products = list(db.session.scalars(query))
+    products.sort(key=lambda product: not remove_missing_characters(product.name))
+    return products[:product_count]

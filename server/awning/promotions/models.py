@@ -17,6 +17,10 @@ class PromotionType(StrEnum):
     MULTI_BUY = auto()
 
 
+# These count whole units, so Checkout gives them to no weighed product.
+COUNT_PROMOTION_TYPES = (PromotionType.NTH_ITEM, PromotionType.BUY_X_GET_Y, PromotionType.MULTI_BUY)
+
+
 class PromotionStatus(StrEnum):
     """The stored statuses. "scheduled" and "ended" follow from the window of an active one."""
 

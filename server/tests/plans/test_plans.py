@@ -152,6 +152,31 @@ def test_birthdays_get_an_offer_until_the_end_of_the_month(owner):
     assert plan["promotion"]["endsAt"] == "2027-02-01T00:00:00.000Z"
 
 
+@pytest.mark.parametrize(
+    ("kind", "ages_in_days", "fields", "expected"),
+    [
+        ("win_back", [100, 120], {}, "Old favorites"),
+        ("birthday", [2], {"birthday": "1990-01-20"}, "January treats"),
+    ],
+)
+def test_member_plan_is_worded_as_an_offer_for_everyone(
+    owner, kind, ages_in_days, fields, expected
+):
+    seed_steady_sales(owner, sales_per_day=6)
+    seed_members(owner, ages_in_days, **fields)
+
+    [copy] = [plan["copy"] for plan in list_plans(owner) if plan["kind"] == kind]
+
+    assert copy.splitlines()[0] == expected
+    assert "for everyone" in copy
+
+
+def test_plan_names_the_texts_that_its_poster_cannot_draw(owner):
+    create_product(owner, name="ทุเรียน")
+
+    assert list_plans(owner)[0]["incompleteTexts"] == ["ทุเรียน"]
+
+
 def test_store_with_many_problems_gets_the_three_largest(owner):
     seed_steady_sales(owner)
     seed_pair(owner)

@@ -10,6 +10,8 @@ from awning.posters.scenes import Scene
 from dev.payloads import generate_id
 
 MAGENTA = (255, 0, 255)
+WEIGHED_FIELDS = {"name": "Apples", "weighed": True, "mainUnit": "kg"}
+BUY_TWO_GET_ONE = {"type": "buy_x_get_y", "params": {"buyQty": 2, "freeQty": 1}}
 
 
 @pytest.fixture(autouse=True)
@@ -115,6 +117,41 @@ def test_campaign_defaults_to_the_running_promotion(owner):
     assert lines[2:4] == ["25% off · Tea · Jan 1 – Jan 15", "• Tea $7.50 (was $10)"]
 
 
+@pytest.mark.parametrize(
+    ("ends_at", "language", "expected"),
+    [
+        ("2027-01-08T13:00:00Z", "en", "Jan 8, 6:00 PM – 9:00 PM"),
+        ("2027-01-08T16:00:00Z", "zh", "1月8日 18:00 – 23:59"),
+        ("2027-01-10T04:00:00Z", "en", "Jan 8, 6:00 PM – Jan 10, 12:00 PM"),
+    ],
+)
+def test_offer_for_part_of_a_day_states_its_hours(create_store, ends_at, language, expected):
+    owner = create_store(timeZone="Asia/Shanghai")
+    create_promotion(owner, startsAt="2027-01-08T10:00:00Z", endsAt=ends_at)
+
+    copy = generate_poster(owner, "campaign", language=language)["copy"]
+
+    assert copy.splitlines()[2].split(" · ")[-1] == expected
+
+
+def test_count_promotion_shows_no_weighed_product(owner):
+    products = [owner.create_product(name="Tea"), owner.create_product(**WEIGHED_FIELDS)]
+    create_promotion(owner, **BUY_TWO_GET_ONE, productIds=[product["id"] for product in products])
+
+    lines = generate_poster(owner, "campaign")["copy"].splitlines()
+
+    assert lines[2:-1] == ["Buy 2 get 1 free · Selected items · Jan 1 – Jan 15", "• Tea $10"]
+
+
+def test_count_promotion_is_left_off_a_chosen_weighed_product(owner):
+    product = owner.create_product(**WEIGHED_FIELDS)
+    promotion = create_promotion(owner, **BUY_TWO_GET_ONE, productIds=[product["id"]])
+
+    poster = generate_poster(owner, promotionId=promotion["id"], productId=product["id"])
+
+    assert poster["promoId"] is None
+
+
 def test_ended_promotion_is_left_off(owner):
     promotion = create_promotion(owner, endsAt="2027-01-05T00:00:00Z")
 
@@ -143,6 +180,21 @@ def test_characters_without_a_glyph_are_dropped_and_reported(owner, headline, ex
     poster = generate_poster(owner, headline=headline)
 
     assert (poster["headline"], poster["hasMissingCharacters"]) == expected
+
+
+def test_each_text_that_loses_characters_is_named(create_store):
+    owner = create_store(name="Orchard 🍎")
+    owner.create_product(name="Apples")
+    owner.create_product(name="ทุเรียน")
+
+    assert generate_poster(owner, "sale_showcase")["incompleteTexts"] == ["Orchard 🍎", "ทุเรียน"]
+
+
+def test_automatic_choice_prefers_a_product_with_a_drawable_name(owner):
+    owner.create_product(name="تفاح", isFavorite=True)
+    owner.create_product(name="Pears")
+
+    assert generate_poster(owner)["headline"] == "Pears"
 
 
 def test_long_name_without_any_glyph_gets_a_default_headline(owner):

@@ -26,6 +26,8 @@ const poster = {
   headline: "Tea time",
   copy: "Tea time at Corner Shop",
   promoId: null,
+  hasMissingCharacters: true,
+  incompleteTexts: ["Corner Shop 🍵", "ชา"],
   createdAt: NOW,
 };
 const plan = {
@@ -35,6 +37,7 @@ const plan = {
   extraSalesPct: 100,
   isBelowCost: false,
   copy: "Last chance",
+  incompleteTexts: ["ชา"],
   posterVariation: 2,
   previewUri: "data:image/jpeg;base64,",
 };
@@ -54,7 +57,7 @@ async function renderMarketing(path, { plans = [plan], generatePoster = async ()
   const documents = { printHtml: jest.fn() };
   const app = await renderApp({
     path,
-    api: { posters },
+    api: { posters, products: { listCosts: async () => [] } },
     services: { ai, documents },
     records: { products: [product] },
   });
@@ -123,6 +126,21 @@ describe("poster", () => {
     await renderPoster("&promotionId=ended");
 
     expect(screen.getByText(/^That promotion has ended/)).toBeOnTheScreen();
+  });
+
+  test("quotes the texts that lost characters", async () => {
+    await renderPoster();
+
+    expect(screen.getByText(/some or all of “Corner Shop 🍵”, “ชา”/)).toBeOnTheScreen();
+  });
+
+  test("says that a saved poster lost characters", async () => {
+    await renderMarketing("poster-studio");
+    await pressButton("Saved", "radio");
+
+    await pressButton(/^Tea time/);
+
+    expect(screen.getByText(/was left off this poster/)).toBeOnTheScreen();
   });
 
   test("copies the text", async () => {
@@ -203,6 +221,46 @@ describe("planner", () => {
     await pressButton("Poster");
 
     await waitForRequest(ai, { promotionId: plan.promotion.id, variation: 2 });
+  });
+
+  test("quotes the texts that the plan's poster lost", async () => {
+    await renderMarketing("planner");
+
+    expect(await screen.findByText(/some or all of “ชา”/)).toBeOnTheScreen();
+  });
+
+  test("warns that the poster's offer is still a draft", async () => {
+    const generatePoster = async () => ({ ...poster, promoId: plan.promotion.id });
+    await renderMarketing("planner", { generatePoster });
+    await pressButton("Accept plan");
+
+    await pressButton("Poster");
+
+    expect(await screen.findByText(/^This offer is still a draft/)).toBeOnTheScreen();
+  });
+
+  test("regenerates the poster after its promotion is edited", async () => {
+    const generatePoster = async () => ({ ...poster, promoId: plan.promotion.id });
+    const { ai } = await renderMarketing("planner", { generatePoster });
+    for (const name of ["Accept plan", "Poster", "View"]) await pressButton(name);
+    await fillField("Buy", "3");
+
+    await pressButton("Publish");
+
+    await waitFor(() => expect(ai.poster).toHaveBeenCalledTimes(2));
+  });
+
+  test.each([
+    ["2", "Last chance"],
+    ["3", /^You've changed this offer/],
+  ])("after publishing a Buy 2 plan as Buy %s, shows %s", async (buyQty, expectedText) => {
+    await renderMarketing("planner");
+    for (const name of ["Accept plan", "Review and publish"]) await pressButton(name);
+    await fillField("Buy", buyQty);
+
+    await pressButton("Publish");
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   test("asks for costs when there is no safe plan", async () => {

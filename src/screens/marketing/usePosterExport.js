@@ -1,10 +1,10 @@
 import { Buffer } from "buffer";
 import { useTranslation } from "react-i18next";
 
+import { saveToPhotos } from "../../hardware/files/saveToPhotos";
 import { shareFile } from "../../hardware/files/shareFile";
 import { useAction } from "../../hooks/useAction";
 import { useNotices, useServices } from "../../hooks/useApp";
-import { saveToPhotos } from "../../hardware/files/saveToPhotos";
 
 const PRINT_CSS = `
   @page { size: A4; margin: 0 }

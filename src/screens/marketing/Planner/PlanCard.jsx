@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useTranslation } from "react-i18next";
+import { shallow } from "zustand/shallow";
 
 import AppText from "../../../components/atoms/AppText/AppText";
 import Card from "../../../components/atoms/Card/Card";
@@ -8,10 +8,13 @@ import Pill from "../../../components/atoms/Pill/Pill";
 import Row from "../../../components/atoms/Row/Row";
 import Stack from "../../../components/atoms/Stack/Stack";
 import Banner from "../../../components/molecules/Banner/Banner";
-import { useFormatters } from "../../../hooks/useFormatters";
-import { useCollection } from "../../../hooks/useRegister";
-import { describeOffer, describeWindow } from "../../../i18n/promotionText";
+import { getPromotionTerms } from "../../../domain/promotions";
+import { useLayoutContext } from "../../../hooks/useLayoutContext";
+import { useCollection, useRecord } from "../../../hooks/useRegister";
+import { describeOffer } from "../../../i18n/promotionText";
+import { describeWindow } from "../../promotions/windowText";
 import CopyText from "../CopyText";
+import MissingCharactersBanner from "../MissingCharactersBanner";
 import { useStyles } from "../styles";
 import PlanActions from "./PlanActions";
 import PlanFact from "./PlanFact";
@@ -19,10 +22,14 @@ import { describeEvidence, describeProducts } from "./planText";
 
 export default function PlanCard({ plan }) {
   const { promotion, extraSalesPct } = plan;
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+  const context = useLayoutContext();
+  const { t, formatters } = context;
   const products = useCollection("products");
   const styles = useStyles();
+  const savedPromotion = useRecord("promotions", promotion.id) ?? promotion;
+  const isEdited = Object.entries(getPromotionTerms(savedPromotion)).some(
+    ([name, value]) => !shallow(value, promotion[name]),
+  );
   const breakEvenText =
     extraSalesPct === null
       ? t("planner.noBreakEven")
@@ -44,7 +51,7 @@ export default function PlanCard({ plan }) {
           </AppText>
           <AppText numberOfLines={6}>{describeProducts(t, products, promotion)}</AppText>
           <AppText variant="label" color="secondary">
-            {describeWindow(formatters, promotion)}
+            {describeWindow(context, promotion)}
           </AppText>
         </Stack>
       </Row>
@@ -61,9 +68,14 @@ export default function PlanCard({ plan }) {
         text={breakEvenText}
       />
       {plan.isBelowCost && <Banner icon="warning" message={t("planner.belowCost")} />}
+      <MissingCharactersBanner texts={plan.incompleteTexts} />
       <PlanActions plan={plan} />
       <Divider />
-      <CopyText text={plan.copy} />
+      {isEdited ? (
+        <Banner tone="info" icon="create-outline" message={t("planner.edited")} />
+      ) : (
+        <CopyText text={plan.copy} />
+      )}
     </Card>
   );
 }

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
 import Row from "../../../components/atoms/Row/Row";
-import Banner from "../../../components/molecules/Banner/Banner";
 import ScrollBody from "../../../components/molecules/ScrollBody/ScrollBody";
 import SplitView from "../../../components/molecules/SplitView/SplitView";
 import { useIsOnline } from "../../../hooks/useRegister";
@@ -14,6 +13,7 @@ import CopyText from "../CopyText";
 import { usePosterExport } from "../usePosterExport";
 import PosterActions from "./PosterActions";
 import PosterFields from "./PosterFields";
+import PosterNotices from "./PosterNotices";
 import PosterPreview from "./PosterPreview";
 import { usePoster } from "./usePoster";
 
@@ -26,11 +26,6 @@ export default function PosterScreen({ route }) {
   const poster = query.data;
   const exportActions = usePosterExport(poster);
   const isDisabled = !poster || !isOnline;
-  const noticeKeys = [
-    !isOnline && "posters.offline",
-    request.promotionId && !poster?.promoId && "posters.promotionOmitted",
-    poster?.hasMissingCharacters && "posters.missingCharacters",
-  ].filter(Boolean);
 
   function handleChange(fields) {
     changeRequest(fields);
@@ -52,9 +47,8 @@ export default function PosterScreen({ route }) {
   const preview = <PosterPreview scene={request.scene} query={query} />;
   const controls = (
     <ScrollBody ref={scrollRef}>
+      {poster && <PosterNotices poster={poster} request={request} />}
       {!isWide && preview}
-      {poster &&
-        noticeKeys.map((key) => <Banner key={key} icon="information-circle" message={t(key)} />)}
       <PosterActions poster={poster} exportActions={exportActions} isDisabled={isDisabled} />
       <PosterFields
         request={request}

@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { getPromotionTerms } from "../../../domain/promotions";
 import { useServices } from "../../../hooks/useApp";
+import { useRecord } from "../../../hooks/useRegister";
 import { SCENES } from "../scenes";
 import { useGeneratedResult } from "../useGeneratedResult";
 
@@ -18,7 +20,9 @@ export function usePoster(params) {
     holiday: null,
     headline: "",
   });
-  const query = useGeneratedResult(["poster", request, language], () =>
+  const promotion = useRecord("promotions", request.promotionId);
+  const terms = promotion && getPromotionTerms(promotion);
+  const query = useGeneratedResult(["poster", request, terms, language], () =>
     ai.poster({ ...request, language }),
   );
   const changeRequest = (fields) => setRequest((current) => ({ ...current, ...fields }));

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
 import Row from "../../../components/atoms/Row/Row";
+import Banner from "../../../components/molecules/Banner/Banner";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
 import { useNotices, useServices } from "../../../hooks/useApp";
 import { useConfirmedAction } from "../../../hooks/useConfirmedAction";
@@ -43,6 +44,9 @@ export default function SavedPosterSheet({ poster, onDeleted, onClose }) {
       footer={<Button {...actions.share} isDisabled={isOffline} />}
       onClose={onClose}
     >
+      {poster.hasMissingCharacters && (
+        <Banner icon="text-outline" message={t("posters.missingCharacters")} />
+      )}
       <StoredImage
         imageId={imageId}
         accessible

@@ -9,7 +9,7 @@ import ListRow from "../../../components/molecules/ListRow/ListRow";
 import Section from "../../../components/molecules/Section/Section";
 import { useCollection } from "../../../hooks/useRegister";
 import ProductRow from "../../shared/ProductRow";
-import ProductChecklistSheet from "./ProductChecklistSheet";
+import ProductChecklistSheet from "../ProductChecklistSheet";
 
 const MAX_LISTED_PRODUCTS = 4;
 

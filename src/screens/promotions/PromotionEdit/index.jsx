@@ -3,15 +3,14 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
 import Row from "../../../components/atoms/Row/Row";
-import DateField from "../../../components/molecules/DateField/DateField";
 import FormField from "../../../components/molecules/FormField/FormField";
 import ScrollBody from "../../../components/molecules/ScrollBody/ScrollBody";
-import Section from "../../../components/molecules/Section/Section";
 import Screen from "../../shared/Screen";
 import OfferFields from "./OfferFields";
 import OfferPreview from "./OfferPreview";
 import ProductsField from "./ProductsField";
 import { usePromotionForm } from "./usePromotionForm";
+import WindowFields from "./WindowFields";
 
 export default function PromotionEditScreen({ route }) {
   const { t } = useTranslation();
@@ -36,26 +35,6 @@ export default function PromotionEditScreen({ route }) {
     </Row>
   );
 
-  const renderMoment = (name) => (
-    <Row gap="md" align="flex-start">
-      <FormField
-        isFlexible
-        form={form}
-        name={`${name}Day`}
-        component={DateField}
-        label={t(`promotions.${name}Day`)}
-      />
-      <FormField
-        isFlexible
-        form={form}
-        name={`${name}Time`}
-        component={DateField}
-        mode="time"
-        label={t(`promotions.${name}Time`)}
-      />
-    </Row>
-  );
-
   return (
     <Screen title={promotion ? undefined : t("promotions.new")} footer={footer}>
       <ScrollBody>
@@ -67,13 +46,15 @@ export default function PromotionEditScreen({ route }) {
           isOptional={form.watch("type") === "spend_off"}
         />
         <OfferPreview values={form.watch()} />
-        <Section title={t("promotions.when")}>
-          <Card>
-            {renderMoment("start")}
-            {renderMoment("end")}
-            <FormField form={form} name="name" label={t("promotions.optionalName")} />
-          </Card>
-        </Section>
+        <WindowFields form={form} />
+        <Card>
+          <FormField
+            form={form}
+            name="name"
+            label={t("promotions.optionalName")}
+            hint={t("promotions.nameHint")}
+          />
+        </Card>
       </ScrollBody>
     </Screen>
   );

@@ -1,18 +1,11 @@
 import { array, boolean, lazy, object, string } from "yup";
 
 import { createAmountField, createDecimalField, createTextField } from "../../../domain/formFields";
-import {
-  getStoreClockTime,
-  getStoreDay,
-  getStoreInstant,
-  shiftDay,
-} from "../../../domain/storeTime";
+import { getStoreClockTime, getStoreDay } from "../../../domain/storeTime";
 import { listParamNames } from "../promotionTypes";
+import { convertToInstants } from "./promotionWindow";
 
 const MAX_PRODUCTS = 5000;
-const DEFAULT_DURATION_DAYS = 7;
-// The form shows a window that ends at midnight as ending in the last minute of the day before.
-const END_OF_DAY = "23:59";
 const DEFAULT_PARAMS = {
   discountPct: 20,
   unitInterval: 2,
@@ -45,7 +38,8 @@ export function createParamsSchema(values, currencyDecimals) {
   return object(fields).pick(listParamNames(values)).noUnknown();
 }
 
-export function createPromotionSchema(currencyDecimals) {
+export function createPromotionSchema({ currencyDecimals, timeZone }, now) {
+  const localNow = `${getStoreDay(now, timeZone)} ${getStoreClockTime(now, timeZone)}`;
   const choiceField = string().required("validation.choose");
   return lazy((values) =>
     object({
@@ -57,22 +51,24 @@ export function createPromotionSchema(currencyDecimals) {
       startDay: choiceField,
       startTime: choiceField,
       endTime: choiceField,
-      endDay: choiceField.test(
-        "afterStart",
-        "validation.endBeforeStart",
-        (endDay) => `${endDay} ${values.endTime}` > `${values.startDay} ${values.startTime}`,
-      ),
+      endDay: choiceField
+        .test(
+          "afterStart",
+          "validation.endBeforeStart",
+          (endDay) => `${endDay} ${values.endTime}` > `${values.startDay} ${values.startTime}`,
+        )
+        .test(
+          "notPast",
+          "promotions.alreadyOver",
+          (endDay) => `${endDay} ${values.endTime}` >= localNow,
+        ),
     }),
   );
 }
 
-/** `promotion` may lack any field; one without a window runs for a week from `today`. */
-export function buildFormValues(promotion, { today, timeZone, formatters }) {
+/** Returns the form's values apart from the window. `promotion` may lack any field. */
+export function buildOfferValues(promotion, formatters) {
   const { name = "", type = "timed_discount", params = {}, productIds = [] } = promotion;
-  const startsAt = promotion.startsAt ?? getStoreInstant(today, timeZone);
-  const endsAt =
-    promotion.endsAt ?? getStoreInstant(shiftDay(today, DEFAULT_DURATION_DAYS), timeZone);
-  const endTime = getStoreClockTime(endsAt, timeZone);
   const numberTexts = Object.entries(DEFAULT_PARAMS).map(([key, value]) => [
     key,
     formatters.formatDecimalInput(params[key] ?? value),
@@ -87,19 +83,10 @@ export function buildFormValues(promotion, { today, timeZone, formatters }) {
       isRepeatable: params.isRepeatable ?? false,
     },
     productIds,
-    startDay: getStoreDay(startsAt, timeZone),
-    startTime: getStoreClockTime(startsAt, timeZone),
-    endDay: getStoreDay(Date.parse(endsAt) - 1, timeZone),
-    endTime: endTime === "00:00" ? END_OF_DAY : endTime,
   };
 }
 
 export function buildPromotionFields(values, timeZone) {
-  const { name, type, params, productIds, startDay, startTime, endDay, endTime } = values;
-  const startsAt = getStoreInstant(startDay, timeZone, startTime);
-  const endsAt =
-    endTime === END_OF_DAY
-      ? getStoreInstant(shiftDay(endDay, 1), timeZone)
-      : getStoreInstant(endDay, timeZone, endTime);
-  return { name, type, params, productIds, startsAt, endsAt };
+  const { name, type, params, productIds } = values;
+  return { name, type, params, productIds, ...convertToInstants(values, timeZone) };
 }

@@ -1,19 +1,18 @@
-import { useTranslation } from "react-i18next";
-
 import Pill from "../../../components/atoms/Pill/Pill";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
-import { useFormatters } from "../../../hooks/useFormatters";
+import { useLayoutContext } from "../../../hooks/useLayoutContext";
 import { useRecord } from "../../../hooks/useRegister";
-import { describeOffer, describeWindow } from "../../../i18n/promotionText";
+import { describeOffer } from "../../../i18n/promotionText";
 import { PROMOTION_TYPES } from "../promotionTypes";
+import { describeWindow } from "../windowText";
 
 const STATUS_TONES = { active: "success", scheduled: "info", draft: "warning", ended: "secondary" };
 
 /** `promotion.status` is the derived status. */
 export default function PromotionRow({ promotion, onPress }) {
   const { name, type, status, productIds, aiGenerated } = promotion;
-  const { t } = useTranslation();
-  const formatters = useFormatters();
+  const context = useLayoutContext();
+  const { t, formatters } = context;
   const firstProduct = useRecord("products", productIds[0]);
   const offer = describeOffer(t, formatters, promotion);
   const count = productIds.length;
@@ -27,7 +26,7 @@ export default function PromotionRow({ promotion, onPress }) {
       icon={PROMOTION_TYPES[type].icon}
       tone={PROMOTION_TYPES[type].tone}
       title={name || offer}
-      subtitle={`${[name && offer, scope].filter(Boolean).join(" · ")}\n${describeWindow(formatters, promotion)}`}
+      subtitle={`${[name && offer, scope].filter(Boolean).join(" · ")}\n${describeWindow(context, promotion)}`}
       badge={
         <Pill
           tone={STATUS_TONES[status]}

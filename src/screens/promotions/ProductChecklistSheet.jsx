@@ -1,30 +1,30 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import Button from "../../../components/atoms/Button/Button";
-import Icon from "../../../components/atoms/Icon/Icon";
-import Row from "../../../components/atoms/Row/Row";
-import CardList from "../../../components/molecules/CardList/CardList";
-import ChipRow from "../../../components/molecules/ChipRow/ChipRow";
-import NoMatchState from "../../../components/molecules/NoMatchState/NoMatchState";
-import SearchField from "../../../components/molecules/SearchField/SearchField";
-import Sheet from "../../../components/molecules/Sheet/Sheet";
-import Toolbar from "../../../components/molecules/Toolbar/Toolbar";
-import { searchProducts } from "../../../domain/productSearch";
-import { useAction } from "../../../hooks/useAction";
-import { useNotices } from "../../../hooks/useApp";
-import { useCollection, useRegister } from "../../../hooks/useRegister";
-import { findScannedSelection } from "../../../state/scanning";
-import ProductRow from "../../shared/ProductRow";
-import ScanButton from "../../shared/ScanButton";
-import ScanListener from "../../shared/ScanListener";
+import Button from "../../components/atoms/Button/Button";
+import Icon from "../../components/atoms/Icon/Icon";
+import Row from "../../components/atoms/Row/Row";
+import CardList from "../../components/molecules/CardList/CardList";
+import ChipRow from "../../components/molecules/ChipRow/ChipRow";
+import NoMatchState from "../../components/molecules/NoMatchState/NoMatchState";
+import SearchField from "../../components/molecules/SearchField/SearchField";
+import Sheet from "../../components/molecules/Sheet/Sheet";
+import Toolbar from "../../components/molecules/Toolbar/Toolbar";
+import { searchProducts } from "../../domain/productSearch";
+import { useAction } from "../../hooks/useAction";
+import { useNotices } from "../../hooks/useApp";
+import { useCollection, useRegister } from "../../hooks/useRegister";
+import { findScannedSelection } from "../../state/scanning";
+import { useCategories } from "../products/useCategories";
+import ProductRow from "../shared/ProductRow";
+import ScanButton from "../shared/ScanButton";
+import ScanListener from "../shared/ScanListener";
 
 export default function ProductChecklistSheet({ productIds, onChange, onClose }) {
   const { t } = useTranslation();
   const register = useRegister();
   const { showToast } = useNotices();
   const products = useCollection("products");
-  const categories = useCollection("categories");
   const [query, setQuery] = useState("");
   const [categoryId, setCategoryId] = useState("");
   const selectedIds = new Set(productIds);
@@ -37,10 +37,7 @@ export default function ProductChecklistSheet({ productIds, onChange, onClose })
   );
   const areAllSelected =
     matches.length > 0 && matches.every((product) => selectedIds.has(product.id));
-  const categoryOptions = Array.from(categories.values(), ({ id, name }) => ({
-    value: id,
-    label: name,
-  }));
+  const categoryOptions = useCategories().map(({ id, name }) => ({ value: id, label: name }));
 
   function setSelected(changedProducts, isSelected) {
     const nextIds = new Set(productIds);

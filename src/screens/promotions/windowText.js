@@ -1,0 +1,19 @@
+import { getStoreClockTime, getStoreDay } from "../../domain/storeTime";
+
+const DAY_OPTIONS = { month: "short", day: "numeric" };
+const TIME_OPTIONS = { hour: "numeric", minute: "2-digit" };
+
+/** Returns the days of a promotion, and its hours unless it covers whole days. */
+export function describeWindow({ formatters, store }, { startsAt, endsAt }) {
+  const { formatInstant } = formatters;
+  const isMidnight = (instant) => getStoreClockTime(instant, store.timeZone) === "00:00";
+  // The window excludes `endsAt`.
+  const end = isMidnight(endsAt) ? Date.parse(endsAt) - 1 : endsAt;
+  const isOneDay = getStoreDay(startsAt, store.timeZone) === getStoreDay(end, store.timeZone);
+  const hasHours = !isMidnight(startsAt) || !isMidnight(endsAt);
+  const options = hasHours ? { ...DAY_OPTIONS, ...TIME_OPTIONS } : DAY_OPTIONS;
+
+  const startText = formatInstant(startsAt, options);
+  if (isOneDay && !hasHours) return startText;
+  return `${startText} – ${formatInstant(end, isOneDay ? TIME_OPTIONS : options)}`;
+}
