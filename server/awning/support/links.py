@@ -4,10 +4,13 @@ GUIDE_TITLES = {
     "printer": "Connect a printer",
     "blankLabels": "Fix blank labels",
     "scale": "Connect a scale",
+    "scaleLabels": "Sell from scale labels",
     "offline": "Sell without internet",
     "refunds": "Refund or exchange a sale",
     "import": "Import your products",
     "closeShift": "Close a shift",
+    "markdown": "Mark down for the evening",
+    "waste": "Write off spoiled stock",
 }
 
 SCREEN_TITLES = {
@@ -20,4 +23,7 @@ SCREEN_TITLES = {
     "sales": "Sales",
     "importProducts": "Import products",
     "shift": "Shift",
+    "scaleLabels": "Scale labels",
+    "newPromotion": "New promotion",
+    "stockRecords": "Stock records",
 }

@@ -13,11 +13,11 @@ export function listGuides(t) {
 export function suggestGuides(guides, text) {
   const normalizedText = normalizeSearchText(text);
   // Keywords are matched as substrings, because Chinese puts no spaces between words.
-  const countMatches = ({ keywords }) =>
-    keywords.filter((keyword) => normalizedText.includes(keyword)).length;
+  const countMatchedCharacters = ({ keywords }) =>
+    keywords.filter((keyword) => normalizedText.includes(keyword)).join("").length;
   return guides
-    .filter((guide) => countMatches(guide) > 0)
-    .sort((first, second) => countMatches(second) - countMatches(first));
+    .filter((guide) => countMatchedCharacters(guide) > 0)
+    .sort((first, second) => countMatchedCharacters(second) - countMatchedCharacters(first));
 }
 
 /** Returns the suggestions for `query`, then the other guides that contain all of its words. */
