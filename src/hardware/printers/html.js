@@ -1,11 +1,10 @@
 import escapeHtml from "escape-html";
 
 import { buildBarcodePath, createBarcodeSymbol, getBarcodeWidth } from "./barcodeSymbol";
-import { getSpanAttributes, layOutLabel } from "./labelLayout";
-import { joinGlyphs } from "./printerText";
+import { getSpanAttributes, getSpanText, layOutLabel } from "./labelLayout";
 
 /** One label of an A4 sheet with three columns and eight rows. */
-export const SHEET_LABEL_SIZE = { widthMm: 63.5, heightMm: 33.9 };
+export const SHEET_LABEL_SIZE = { widthMm: 63.5, heightMm: 33.9, hasSystemFonts: true };
 
 const LABELS_PER_SHEET = 24;
 const RECEIPT_BARCODE_HEIGHT = 48;
@@ -69,6 +68,6 @@ function buildLabelSvg(label) {
 
 function buildSpanSvg(span) {
   const { x, y, fontSize, fontWeight } = getSpanAttributes(span);
-  const text = escapeHtml(joinGlyphs(span.glyphs));
+  const text = escapeHtml(getSpanText(span, SHEET_LABEL_SIZE));
   return `<text x="${x}" y="${y}" font-size="${fontSize}" font-weight="${fontWeight}">${text}</text>`;
 }

@@ -39,6 +39,13 @@ test.each([
   ["Chinese in the Chinese font", { name: "红富士 é" }, '"TSS24.BF2",0,1,1,"红富士 e"'],
   ["a quote and a line break as text", { name: 'A"\r\nPRINT 9' }, '"A”  PRINT 9"'],
   ["a long price at single size", { priceText: "$1,234,567.00" }, '0,1,1,"$1,234,567.00"'],
+  ["a large name without a barcode", { barcode: "" }, '16,16,"2",0,2,2,"Tea"'],
+  ["a large price without a barcode", { barcode: "" }, '16,136,"2",0,3,3,"$2.50"'],
+  [
+    "a long name whole",
+    { barcode: "", name: "Vine ripened tomatoes" },
+    '1,1,"Vine ripened tomatoes"',
+  ],
   ["a UPC-A code", { barcode: "036000291452" }, '"UPCA",72,0,0,2,2,"03600029145"'],
   ["a custom code as Code 128", { barcode: "TEA-1" }, '"128",72,0,0,2,2,"TEA-1"'],
 ])("prints %s", (_title, fields, expectedText) => {
@@ -71,4 +78,8 @@ test("starts a second A4 sheet at the 25th label", () => {
 
 test("keeps markup in a name as text on a sheet", () => {
   expect(buildLabelSheetHtml([{ ...LABEL, name: "</text>" }], "Labels")).toContain("&lt;/text&gt;");
+});
+
+test.each(["ทุเรียน", "₹120"])("keeps %s, which label printers lack, on a sheet", (name) => {
+  expect(buildLabelSheetHtml([{ ...LABEL, name }], "Labels")).toContain(`>${name}<`);
 });

@@ -1,11 +1,13 @@
 import { decode, encode } from "iconv-lite";
 
-// A glyph is `{text, bytes, isWide}`. A Windows-1252 glyph is one byte and one column wide, and a
-// GBK glyph is two of each.
+// A glyph is `{text, sourceText, bytes, isWide}`. A Windows-1252 glyph is one byte and one column
+// wide, and a GBK glyph is two of each. `sourceText` is the character that `text` stands for.
 
 const SUBSTITUTES = { "−": "-", "₹": "Rs", "₩": "W", "₱": "P", "₫": "d", ł: "l", Ł: "L", đ: "d" };
 // Control characters would reach the printer as commands.
 const BLANK_PATTERN = /[\s\x00-\x1f\x7f-\x9f]/;
+// Emoji, with the selector and the joiner that combine them. They are omitted, not replaced by "?".
+const EMOJI_PATTERN = /[\u{1f000}-\u{1faff}]|\ufe0f|\u200d/gu;
 const glyphsByCharacter = new Map();
 
 function findGlyph(text) {
@@ -20,10 +22,11 @@ function findGlyph(text) {
 
 function getGlyphs(character) {
   if (!glyphsByCharacter.has(character)) {
-    const substitute = BLANK_PATTERN.test(character) ? " " : (SUBSTITUTES[character] ?? character);
-    const glyphs = [...substitute].map(
-      (text) => findGlyph(text) ?? findGlyph(removeAccent(text)) ?? findGlyph("?"),
-    );
+    const sourceText = BLANK_PATTERN.test(character) ? " " : character;
+    const glyphs = [...(SUBSTITUTES[sourceText] ?? sourceText)].map((text, index) => ({
+      ...(findGlyph(text) ?? findGlyph(removeAccent(text)) ?? findGlyph("?")),
+      sourceText: index === 0 ? sourceText : "",
+    }));
     glyphsByCharacter.set(character, glyphs);
   }
   return glyphsByCharacter.get(character);
@@ -36,7 +39,8 @@ export function removeAccent(character) {
 /** Returns the glyphs that a thermal printer prints for `text`. */
 export function convertToGlyphs(text) {
   const glyphs = [];
-  for (const character of text.normalize("NFC")) glyphs.push(...getGlyphs(character));
+  const plainText = text.normalize("NFC").replace(EMOJI_PATTERN, "");
+  for (const character of plainText) glyphs.push(...getGlyphs(character));
   return glyphs;
 }
 

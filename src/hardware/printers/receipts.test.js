@@ -79,7 +79,11 @@ test("moves an amount below a label that leaves it no room", () => {
 });
 
 test("substitutes characters that the printer lacks", () => {
-  expect(printLines([buildText("Győr ₹5 🍎")])[0]).toBe("Gyor Rs5 ?");
+  expect(printLines([buildText("Győr ₹5 ก")])[0]).toBe("Gyor Rs5 ?");
+});
+
+test("omits emoji", () => {
+  expect(printLines([buildText("🍎Orchard👩‍🌾")])[0]).toBe("Orchard");
 });
 
 test.each([

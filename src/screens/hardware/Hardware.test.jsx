@@ -102,6 +102,45 @@ test("names the product that the scanner test reads", async () => {
   expect(screen.getByText("Read 725272730706: Tea")).toBeOnTheScreen();
 });
 
+test.each([
+  ["2100001027506", "Read 2100001027506: Tea 2.750 kg"],
+  ["2100002027505", /No product has .* 2/],
+])("explains the scale label %s in the scanner test", async (barcode, expectedText) => {
+  const products = [buildProduct({ weighed: true, mainUnit: "kg", scaleItemCode: "1" })];
+  const store = { scaleLabelLayout: "FFWWWWWNNNNNC" };
+  const app = await renderApp({ path: "hardware", records: { products }, store });
+
+  await app.scanCode(barcode);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("opens the guide from a device's set-up", async () => {
+  await renderApp({ path: "printer-setup?kind=label" });
+
+  await pressButton(/^Need help/);
+
+  expect(await screen.findByText(/^Scratch a label/)).toBeOnTheScreen();
+});
+
+test("adds a label for each chosen product and keeps the copies of the others", async () => {
+  const products = [product, buildProduct({ name: "Leeks", barcode: "L1" })];
+  const app = await renderApp({ path: `labels?productIds=${product.id}`, records: { products } });
+  await app.scanCode(BARCODE);
+
+  for (const name of ["Choose products", "Select these", "Done"]) await pressButton(name);
+
+  expect(screen.getByRole("button", { name: "Print 3 labels" })).toBeOnTheScreen();
+});
+
+test("adds a label for a product's 2D code", async () => {
+  const app = await renderApp({ path: "labels", records });
+
+  await app.scanCode(`https://example.com/01/00${BARCODE}`);
+
+  expect(screen.getByRole("button", { name: "Print 1 label" })).toBeOnTheScreen();
+});
+
 test("reprints a sale as a copy through the print dialog", async () => {
   const documents = { printHtml: jest.fn() };
   await renderApp({ path: `sale-detail?saleId=${sale.id}`, records, services: { documents } });

@@ -5,8 +5,7 @@ import Svg, { Path, Text } from "react-native-svg";
 import Stack from "../../components/atoms/Stack/Stack";
 import Banner from "../../components/molecules/Banner/Banner";
 import { buildBarcodePath } from "../../hardware/printers/barcodeSymbol";
-import { getSpanAttributes, layOutLabel } from "../../hardware/printers/labelLayout";
-import { joinGlyphs } from "../../hardware/printers/printerText";
+import { getSpanAttributes, getSpanText, layOutLabel } from "../../hardware/printers/labelLayout";
 import { useTheme } from "../../theme";
 import { useStyles } from "./styles";
 
@@ -31,7 +30,7 @@ export default function LabelPreview({ label, size }) {
         >
           {spans.map((span, index) => (
             <Text key={index} {...textProps} {...getSpanAttributes(span)}>
-              {joinGlyphs(span.glyphs)}
+              {getSpanText(span, size)}
             </Text>
           ))}
           {barcode && <Path d={buildBarcodePath(barcode.symbol, barcode)} fill={colors.ink} />}

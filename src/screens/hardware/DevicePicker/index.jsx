@@ -14,6 +14,7 @@ import { connectDevice } from "../../../state/devices";
 import { useLayout } from "../../../theme";
 import Screen from "../../shared/Screen";
 import { DEVICE_APPEARANCES } from "../deviceAppearance";
+import DeviceLinks from "../DeviceLinks";
 import DeviceProblem from "../DeviceProblem";
 import BluetoothSearch from "./BluetoothSearch";
 import NetworkForm from "./NetworkForm";
@@ -81,6 +82,7 @@ function TransportChoice({ kind, transportNames }) {
       </Stack>
       {error && <DeviceProblem error={error} />}
       <Picker kind={kind} onConnect={handleConnect} />
+      <DeviceLinks kind={kind} />
     </ScrollBody>
   );
 }

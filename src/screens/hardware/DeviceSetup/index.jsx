@@ -4,28 +4,26 @@ import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
 import ScrollBody from "../../../components/molecules/ScrollBody/ScrollBody";
-import { useNotices } from "../../../hooks/useApp";
+import { useConfirmedAction } from "../../../hooks/useConfirmedAction";
 import { useRegister } from "../../../hooks/useRegister";
 import { forgetDevice } from "../../../state/devices";
 import Screen from "../../shared/Screen";
 import { DEVICE_APPEARANCES } from "../deviceAppearance";
+import DeviceLinks from "../DeviceLinks";
 import StatusPill from "../StatusPill";
 
 /** The screen of a saved `device`: its name and `status`, its options as `children`, and Forget. */
 export default function DeviceSetup({ kind, device, status, footer, children }) {
   const { t } = useTranslation();
   const register = useRegister();
-  const { requestConfirmation } = useNotices();
-
-  async function handleForget() {
-    const isConfirmed = await requestConfirmation({
+  const [handleForget] = useConfirmedAction(
+    {
       title: t("devices.forgetTitle", { name: device.name }),
       message: t(`devices.forgetMessage.${kind}`),
       confirmLabel: t("devices.forget"),
-      isDestructive: true,
-    });
-    if (isConfirmed) forgetDevice(register, kind);
-  }
+    },
+    () => forgetDevice(register, kind),
+  );
 
   return (
     <Screen title={t(`devices.kinds.${kind}`)} footer={footer}>
@@ -39,6 +37,7 @@ export default function DeviceSetup({ kind, device, status, footer, children }) 
           />
         </Card>
         {children}
+        <DeviceLinks kind={kind} />
         <Button
           isCompact
           variant="danger"

@@ -2,6 +2,8 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import IconButton from "../../../components/atoms/IconButton/IconButton";
+import Row from "../../../components/atoms/Row/Row";
 import CardList from "../../../components/molecules/CardList/CardList";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
 import NoMatchState from "../../../components/molecules/NoMatchState/NoMatchState";
@@ -9,6 +11,7 @@ import ScrollBody from "../../../components/molecules/ScrollBody/ScrollBody";
 import SearchField from "../../../components/molecules/SearchField/SearchField";
 import SplitView from "../../../components/molecules/SplitView/SplitView";
 import Toolbar from "../../../components/molecules/Toolbar/Toolbar";
+import { parseScannedText } from "../../../domain/barcodes/gs1";
 import { searchProducts } from "../../../domain/productSearch";
 import { SHEET_LABEL_SIZE } from "../../../hardware/printers/html";
 import { buildLabel, LABEL_SIZES } from "../../../hardware/printers/labelLayout";
@@ -16,6 +19,8 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { useDevice } from "../../../hooks/useHardware";
 import { useCollection, useRegister } from "../../../hooks/useRegister";
 import { useLayout } from "../../../theme";
+import ProductChecklistSheet from "../../promotions/ProductChecklistSheet";
+import ScanButton from "../../shared/ScanButton";
 import ScanListener from "../../shared/ScanListener";
 import Screen from "../../shared/Screen";
 import PrinterProblem from "../PrinterProblem";
@@ -38,6 +43,7 @@ export default function LabelsScreen({ route }) {
   const [search, setSearch] = useState("");
   const [prefersSheet, setPrefersSheet] = useState(false);
   const [editedItem, setEditedItem] = useState(null);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   const matches = useMemo(
     () => (search.trim() ? listVariantItems(searchProducts(products, search)) : null),
@@ -56,7 +62,8 @@ export default function LabelsScreen({ route }) {
     />
   );
 
-  function handleScan(barcode) {
+  function handleScan(scannedText) {
+    const { barcode } = parseScannedText(scannedText);
     const variant = register.findByBarcode(barcode)?.variant;
     if (variant) list.addCopy(variant.id);
     setSearch(variant ? "" : barcode);
@@ -74,6 +81,11 @@ export default function LabelsScreen({ route }) {
       onCopiesChange={(copies) => list.setCopies(item.id, copies)}
     />
   );
+  const pickerAction = {
+    icon: "list",
+    label: t("promotions.pickProducts"),
+    onPress: () => setIsPickerOpen(true),
+  };
   const header = isWide || matches ? null : <View style={styles.labelHeader}>{output}</View>;
   const emptyState = matches ? (
     <NoMatchState />
@@ -82,6 +94,7 @@ export default function LabelsScreen({ route }) {
       icon="pricetags-outline"
       title={t("labels.emptyTitle")}
       message={t("labels.emptyMessage")}
+      action={pickerAction}
     />
   );
   const pane = output ? (
@@ -95,12 +108,17 @@ export default function LabelsScreen({ route }) {
       <ScanListener onScan={handleScan} />
       <SplitView pane={pane}>
         <Toolbar>
-          <SearchField
-            placeholder={t("labels.search")}
-            value={search}
-            onChangeText={setSearch}
-            onSubmitEditing={(event) => handleScan(event.nativeEvent.text)}
-          />
+          <Row>
+            <SearchField
+              isFlexible
+              placeholder={t("labels.search")}
+              value={search}
+              onChangeText={setSearch}
+              onSubmitEditing={(event) => handleScan(event.nativeEvent.text)}
+            />
+            <ScanButton onScan={handleScan} />
+            <IconButton variant="secondary" {...pickerAction} />
+          </Row>
           <PrinterProblem kind="label" />
         </Toolbar>
         {rows.length > 0 ? (
@@ -109,6 +127,13 @@ export default function LabelsScreen({ route }) {
           emptyState
         )}
       </SplitView>
+      {isPickerOpen && (
+        <ProductChecklistSheet
+          productIds={list.productIds}
+          onChange={list.setProductIds}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
       {editedItem && (
         <CopiesSheet
           label={buildLabel(editedItem, formatters)}

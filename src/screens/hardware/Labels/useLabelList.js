@@ -25,10 +25,24 @@ export function useLabelList(params = {}) {
     countInitialCopies(params, [...itemsById.values()], labelPrices.getState()),
   );
 
+  const items = [...copiesById]
+    .filter(([id]) => itemsById.has(id))
+    .map(([id, copies]) => ({ ...itemsById.get(id), copies }));
+  const listedProductIds = new Set(items.map(({ product }) => product.id));
+
+  /** A listed product keeps its copies, and a new one gets a copy of each variant. */
+  function setProductIds(productIds) {
+    const nextIds = new Set(productIds);
+    const keptItems = items.filter(({ product }) => nextIds.has(product.id));
+    const newIds = productIds.filter((id) => !listedProductIds.has(id));
+    const newItems = listVariantItems(newIds.map((id) => products.get(id)));
+    setCopiesById(new Map([...keptItems, ...newItems].map(({ id, copies = 1 }) => [id, copies])));
+  }
+
   return {
-    items: [...copiesById]
-      .filter(([id]) => itemsById.has(id))
-      .map(([id, copies]) => ({ ...itemsById.get(id), copies })),
+    items,
+    productIds: [...listedProductIds],
+    setProductIds,
     getCopies: (id) => copiesById.get(id) ?? 0,
     setCopies: (id, copies) => setCopiesById((current) => new Map(current).set(id, copies)),
     addCopy: (id) => setCopiesById((current) => addCopies(new Map(current), id, 1)),
