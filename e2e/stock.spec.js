@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { subDays } from "date-fns/subDays";
 
 import {
@@ -50,6 +52,17 @@ test("acceptance 9: a photographed delivery note increases stock once confirmed"
   await expect(getButton(page, "Print 18 labels")).toBeVisible();
   await expect.poll(() => getStock(store, tea)).toBe(10);
   expect(await getStock(store, coffee)).toBe(15);
+});
+
+test("a note's size and colour choose the variant", async ({ page, browser, store }) => {
+  const variants = ["M", "L"].map((size) => ({ id: randomUUID(), attrs: { size, color: "Navy" } }));
+  const shirt = await store.createProduct({ name: "Linen shirt", price: 4900, variants, stock: 1 });
+  const note = { rows: [["Linen shirt Navy M", "pcs", 4, "21.00", "84.00"]], total: "84.00" };
+  await uploadNote(page, store, await renderNotePhoto(browser, note));
+
+  await getButton(page, /^Add to stock/).click(RECOGNITION_WAIT);
+
+  await expect.poll(() => getStock(store, shirt)).toBe(5);
 });
 
 test("a blurred photo asks for another one", async ({ page, browser, store }) => {

@@ -20,6 +20,9 @@ test("the product list", async ({ page }) => {
   await signIn(page, DEMO_PHONES.owner);
   await openTab(page, "Products");
   await captureScreen(page, "products/list");
+  await page.getByRole("searchbox").fill("Velvet");
+  await captureScreen(page, "products/no-match", PHONE_ONLY);
+  await page.getByRole("searchbox").clear();
   await pressButton(page, "Select");
   for (const index of [0, 2, 3]) await page.getByRole("checkbox").nth(index).click();
   await captureScreen(page, "products/selection");
@@ -64,6 +67,12 @@ test("the product form", async ({ page }) => {
   await pressButton(page, /^M \//);
   await captureScreen(page, "products/edit-variant", PHONE_ONLY);
   await pressButton(page, "Close");
+  await pressButton(page, "Enter stock");
+  await captureScreen(page, "products/edit-stock");
+  await pressButton(page, "Close");
+  await pressButton(page, "Archive");
+  await captureScreen(page, "products/archive");
+  await pressButton(page, "Cancel");
   await pressButton(page, "Back");
   await pressButton(page, "Add product");
   await getField(page, "Barcode").fill(SAMPLE_BARCODES.box);

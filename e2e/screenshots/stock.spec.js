@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { DEMO_PHONES } from "../../dev/demoAccounts";
 import {
   getButton,
@@ -7,6 +9,7 @@ import {
   pressButton,
   signIn,
 } from "../support/actions";
+import { API_URL } from "../support/addresses";
 import { captureScreen } from "../support/captureScreen";
 import { chooseFromGallery, renderNotePhoto } from "../support/deliveryNotes";
 import { test } from "../support/fixtures";
@@ -75,9 +78,11 @@ test("manual intake, count and records", async ({ page }) => {
   await captureScreen(page, "stock/entry-empty");
   await pressButton(page, "Search products");
   await pickProduct(page, "Cotton T-shirt");
-  await getField(page, "Quantity").fill("12");
   await getField(page, "M / Navy").fill("8");
   await captureScreen(page, "stock/entry-grid");
+  await pressButton(page, "New size or colour");
+  await pressButton(page, "Add to product");
+  await captureScreen(page, "stock/entry-new-variant");
   await page.goto("/stock-records");
   await getButton(page, "Count stock").waitFor();
   await captureScreen(page, "stock/records");
@@ -120,6 +125,41 @@ test("alerts and purchase lists", async ({ page }) => {
   await captureScreen(page, "stock/purchase-lists");
   await pressButton(page, "Share");
   await captureScreen(page, "stock/purchase-share");
+});
+
+test("a count of a style with a long name", async ({ page, store }) => {
+  const variants = ["Charcoal heather", "Ecru"].flatMap((color) =>
+    ["XS", "S", "M", "L", "XL"].map((size) => ({ id: randomUUID(), attrs: { size, color } })),
+  );
+  const name = "Merino wool roll-neck jumper with contrast elbow patches";
+  await store.createProduct({ name, price: 8900, cost: 3550, variants, stock: 2 });
+  await signIn(page, store.phone);
+  await page.goto("/stock-count");
+  await pressButton(page, "Search products");
+  await pickProduct(page, "Merino");
+  await getField(page, "S / Charcoal heather").fill("1");
+  await captureScreen(page, "stock/count-grid");
+  await pressButton(page, "Save");
+  await pressButton(page, "Review differences");
+  await captureScreen(page, "stock/count-skipped");
+  await pressButton(page, "Close");
+  await pressButton(page, "Discard count");
+  await captureScreen(page, "stock/count-discard");
+});
+
+test("loading and error states", async ({ page, store }) => {
+  await signIn(page, store.phone);
+  const heldRoutes = [];
+  await page.route(`${API_URL}/stock-moves*`, (route) => heldRoutes.push(route));
+  await openDrawerEntry(page, "Stock records");
+  await captureScreen(page, "stock/records-loading");
+  await heldRoutes.at(-1).abort();
+  await getButton(page, "Retry").waitFor();
+  await captureScreen(page, "stock/records-error");
+  await page.unrouteAll();
+  await pressButton(page, "Retry");
+  await getText(page, "No stock moves yet").waitFor();
+  await captureScreen(page, "stock/records-empty");
 });
 
 test("empty and offline states", async ({ page, store }) => {

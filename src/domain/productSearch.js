@@ -1,9 +1,12 @@
 import { memoizeByRecord } from "./memoize";
+import { getVariantLabel, listActiveVariants } from "./products";
 import { createTextMatcher, normalizeSearchText } from "./textSearch";
 
 const getSearchEntry = memoizeByRecord((product) => {
-  const barcodes = product.variants.map((variant) => variant.barcodes.join(" ")).join(" ");
-  const text = `${product.name} ${product.nameInitials} ${barcodes}`;
+  const variantTexts = listActiveVariants(product).map(
+    (variant) => `${variant.barcodes.join(" ")} ${getVariantLabel(variant)}`,
+  );
+  const text = `${product.name} ${product.nameInitials} ${variantTexts.join(" ")}`;
   return { product, text: normalizeSearchText(text).replaceAll("\n", " ") };
 });
 
@@ -17,7 +20,7 @@ const getSearchIndex = memoizeByRecord((productsById) => {
   return { products: entries.map((entry) => entry.product), texts: joinedText.split("\n") };
 });
 
-/** Returns the products whose name, pinyin initials or barcodes match `query`, sorted by name. */
+/** Returns the products whose name, initials, barcodes, sizes or colours match `query`, by name. */
 export function searchProducts(productsById, query, { isArchived = false } = {}) {
   const isMatch = createTextMatcher(query);
   const { products, texts } = getSearchIndex(productsById);

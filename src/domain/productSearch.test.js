@@ -1,4 +1,4 @@
-import { buildProduct } from "../../test/builders";
+import { buildProduct, buildVariant } from "../../test/builders";
 import { searchProducts } from "./productSearch";
 
 function findNames(query, ...productFields) {
@@ -19,6 +19,18 @@ test("ignores case, accents and word order", () => {
 
 test("matches pinyin initials", () => {
   expect(findNames("pg", { name: "苹果", nameInitials: "pg" })).toEqual(["苹果"]);
+});
+
+test("matches a variant's colour", () => {
+  const variants = [buildVariant({ attrs: { color: "Navy" } })];
+
+  expect(findNames("navy tee", { name: "Tee", variants }, { name: "Long tee" })).toEqual(["Tee"]);
+});
+
+test("leaves out the barcode of a removed variant", () => {
+  const variants = [buildVariant(), buildVariant({ barcodes: ["TEE-S"], isArchived: true })];
+
+  expect(findNames("TEE-S", { variants })).toEqual([]);
 });
 
 test("leaves out archived products", () => {

@@ -16,7 +16,7 @@ export function useStockAlertsQuery() {
   });
 }
 
-/** Returns the alerts by product. Both are empty while loading, offline or without permission. */
+/** Maps product ids to their variants' alerts. Empty while loading, offline or not permitted. */
 export function useStockAlerts() {
   const { data } = useStockAlertsQuery();
   const isOnline = useIsOnline();
@@ -24,9 +24,17 @@ export function useStockAlerts() {
   const { restock, slowMoving } = (isOnline && isPermitted && data) || NO_ALERTS;
   return useMemo(
     () => ({
-      restockProductIds: new Set(restock.map((alert) => alert.productId)),
-      slowDaysByProductId: new Map(slowMoving.map((alert) => [alert.productId, alert.idleDays])),
+      restockByProductId: groupByProductId(restock),
+      slowByProductId: groupByProductId(slowMoving),
     }),
     [restock, slowMoving],
   );
+}
+
+function groupByProductId(alerts) {
+  const groups = new Map();
+  for (const alert of alerts) {
+    groups.set(alert.productId, [...(groups.get(alert.productId) ?? []), alert]);
+  }
+  return groups;
 }

@@ -1,16 +1,24 @@
 import { AppError } from "../domain/errors";
 import { MAX_LINES } from "../domain/limits";
-import { memoizeByRecord } from "../domain/memoize";
 import { loadPersistentStore } from "./persistentStore";
 
+const loadsByRegister = new WeakMap();
+
 /** Resolves to the store of unfinished intakes and counts by key, which survives a restart. */
-export const loadStockDrafts = memoizeByRecord((register) =>
-  loadPersistentStore({
-    storage: register.storage,
-    key: "stockDrafts",
-    onError: register.app.notices.getState().showError,
-  }),
-);
+export async function loadStockDrafts(register) {
+  if (!loadsByRegister.has(register)) {
+    const { storage, app } = register;
+    const onError = app.notices.getState().showError;
+    loadsByRegister.set(register, loadPersistentStore({ storage, key: "stockDrafts", onError }));
+  }
+  try {
+    return await loadsByRegister.get(register);
+  } catch (error) {
+    // The next call reads the storage again.
+    loadsByRegister.delete(register);
+    throw error;
+  }
+}
 
 /** Saves `draft`, which has `lines`, under `key`. A null `draft` removes it. */
 export function putStockDraft(drafts, key, draft) {

@@ -63,7 +63,7 @@ def list_slow_moving_alerts(store: Store) -> list[SlowMovingAlert]:
         _select_counted_variants(store.id)
         .add_columns(idle_since, stock_value)
         .where(StockLevel.qty > 0, idle_since <= now - timedelta(days=store.slow_moving_days))
-        .order_by(stock_value.desc().nulls_last(), Variant.id)
+        .order_by(stock_value.desc().nulls_last(), Product.id, Variant.position)
     )
     return [
         SlowMovingAlert(
@@ -94,7 +94,9 @@ def list_restock_alerts(store: Store) -> list[RestockAlert]:
         .add_columns(sold_qty, target_qty, _select_order_multiple(), _select_last_supplier_id())
         .outerjoin(sales, sales.c.variant_id == Variant.id)
         .where(target_qty > StockLevel.qty)
-        .order_by(StockLevel.qty / func.nullif(sold_qty, 0), sold_qty.desc(), Variant.id)
+        .order_by(
+            StockLevel.qty / func.nullif(sold_qty, 0), sold_qty.desc(), Product.id, Variant.position
+        )
     )
     alerts = []
     for variant_id, product_id, stock, sold, target, factor, supplier_id in db.session.execute(

@@ -2,51 +2,88 @@ import { v4 as generateId } from "uuid";
 
 import { MAX_QTY } from "../limits";
 import { multiplyAmount } from "../money";
-import { listActiveVariants } from "../products";
 import { addQuantities, divideToQuantity, multiplyQuantity } from "../quantities";
 import { resolveIntakeUnit } from "./intakeUnits";
+import { findNoteVariant } from "./noteVariants";
+
+const MATCH_FLAGS = ["similarName", "nameMissing"];
 
 /**
  * Creates a line of an intake draft: `qty` of `unit`, which holds `factor` main units, at `cost`
- * per `unit`. `noteName`, `noteUnit`, `code` and `amount` are as read from a delivery note.
+ * per `unit`. `noteName`, `noteSize`, `noteUnit`, `code` and `amount` are as read from a note.
  * `allocations` splits the main units over variants when the line names no single variant.
  */
 export function createIntakeLine(fields) {
-  const noteFields = { noteName: "", noteUnit: null, code: null, amount: null, flags: [] };
+  const noteFields = {
+    noteName: "",
+    noteSize: null,
+    noteUnit: null,
+    code: null,
+    amount: null,
+    flags: [],
+  };
   const productFields = { productId: null, variantId: null, allocations: [], isNewProduct: false };
   const figures = { qty: 1, unit: null, factor: 1, cost: null };
   return { id: generateId(), ...noteFields, ...productFields, ...figures, ...fields };
 }
 
-export function convertRecognisedLine({ name, productId, variantId, factor, ...fields }, products) {
-  const line = createIntakeLine({ ...fields, noteName: name, noteUnit: fields.unit });
+export function convertRecognisedLine(recognisedLine, products) {
+  const { name, size = null, productId, variantId, factor, ...fields } = recognisedLine;
+  const line = createIntakeLine({
+    ...fields,
+    noteName: name,
+    noteSize: size,
+    noteUnit: fields.unit,
+  });
   const product = products.get(productId);
-  return product
-    ? { ...assignProduct(line, product, { variantId, factor }), flags: line.flags }
-    : line;
+  if (!product) return line;
+  // A row of several sizes has one code, which cannot identify the variant of each.
+  const match = { variantId: size ? null : variantId, factor };
+  return { ...assignProduct(line, product, match), flags: line.flags };
 }
 
 /** Points `line` at `product`. `factor` is given when a barcode or an earlier intake tells it. */
 export function assignProduct(line, product, { variantId, factor, isNewProduct = false } = {}) {
-  const variants = listActiveVariants(product);
   return {
     ...line,
     ...resolveIntakeUnit(line, product, factor),
     productId: product.id,
-    variantId: variantId ?? (variants.length === 1 ? variants[0].id : null),
+    variantId: variantId ?? findNoteVariant(line, product)?.id ?? null,
     allocations: [],
     isNewProduct,
-    flags: line.flags.filter((flag) => flag !== "similarName" && flag !== "nameMissing"),
+    flags: line.flags.filter((flag) => !MATCH_FLAGS.includes(flag)),
   };
+}
+
+/** Returns the lines that a note lists as sizes of the same style as `line`, itself included. */
+export function listStyleLines(lines, { noteName, noteSize }) {
+  return noteName && noteSize
+    ? lines.filter((line) => line.noteName === noteName && line.noteSize)
+    : [];
+}
+
+/** Replaces `line` or adds it at the top. Its style's unmatched sizes get its `product` too. */
+export function putIntakeLine(lines, line, product) {
+  if (!lines.some(({ id }) => id === line.id)) return [line, ...lines];
+  const unmatchedLines = listStyleLines(lines, line).filter(
+    (other) => other.productId === null || other.flags.includes("similarName"),
+  );
+  return lines.map((other) => {
+    if (other.id === line.id) return line;
+    const options = { isNewProduct: line.isNewProduct };
+    return unmatchedLines.includes(other) ? assignProduct(other, product, options) : other;
+  });
 }
 
 /** Adds `line` at the top, or adds its quantity to the line for the same variant and unit. */
 export function mergeIntakeLine(lines, line) {
-  const twin = lines.find(
+  const existingLine = lines.find(
     (other) => line.variantId && other.variantId === line.variantId && other.unit === line.unit,
   );
-  const mergedLine = twin ? { ...twin, qty: addQuantities(twin.qty ?? 0, line.qty) } : line;
-  return [mergedLine, ...lines.filter((other) => other !== twin)];
+  const mergedLine = existingLine
+    ? { ...existingLine, qty: addQuantities(existingLine.qty ?? 0, line.qty) }
+    : line;
+  return [mergedLine, ...lines.filter((other) => other !== existingLine)];
 }
 
 export function getMainQty({ qty, factor }) {
@@ -65,7 +102,7 @@ export function sumAllocations(allocations) {
   return allocations.map(({ qty }) => qty).reduce(addQuantities, 0);
 }
 
-/** Returns the code of what must be settled before `line` can be received, or null. */
+/** Returns the code of the problem that keeps `line` from being received, or null. */
 export function findLineProblem(line, product) {
   if (!product) return "unmatched";
   if (line.factor === null) return "factorMissing";

@@ -39,7 +39,7 @@ test.each([
   expect(findLineProblem(buildLine(product, fields), product)).toBe(expected);
 });
 
-test("gives the margin that a dearer box leaves on one bottle", () => {
+test("gives the margin that a higher box cost leaves on one bottle", () => {
   const line = buildLine(WATER, { noteUnit: "box", cost: 720 });
 
   expect(findCostRise(line, WATER, 50, true)).toMatchObject({ cost: 60, marginPct: 40 });

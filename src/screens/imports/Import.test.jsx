@@ -24,9 +24,9 @@ const REPORT = {
   unchangedCount: 0,
 };
 
-async function renderPreview({ file = FILE, runImport } = {}) {
+async function renderPreview({ file = FILE, report, runImport } = {}) {
   getDocumentAsync.mockResolvedValue({ assets: [file] });
-  const imports = { previewImport: async () => REPORT, runImport };
+  const imports = { previewImport: async () => ({ ...REPORT, ...report }), runImport };
   await renderApp({ path: "import?kind=members", api: { imports } });
   await pressButton("Choose a file");
 }
@@ -46,6 +46,25 @@ test("imports with the chosen date order", async () => {
   await pressButton("Import 2 members");
 
   expect(runImport).toHaveBeenCalledWith(FILE, { kind: "members", dateOrder: "dmy" });
+});
+
+test("offers the next group of unit columns only", async () => {
+  const columns = [{ title: "Pack", sample: "box", field: "unit1_name" }];
+  await renderPreview({
+    report: { columns, availableFields: ["unit1_name", "unit2_name", "unit3_name"] },
+  });
+
+  await pressButton(/^Pack/);
+
+  expect(screen.getAllByRole("radio", { name: /^Bigger unit/ })).toHaveLength(2);
+});
+
+test("warns that a quantity column replaces saved stock", async () => {
+  const columns = [{ title: "Qty", sample: "3", field: "stock" }];
+
+  await renderPreview({ report: { columns, updatedCount: 1 } });
+
+  expect(await screen.findByText(/^“Qty” replaces the stock/)).toBeOnTheScreen();
 });
 
 test("keeps the preview after a failed import", async () => {

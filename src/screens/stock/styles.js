@@ -10,6 +10,4 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.secondaryTint,
   },
-  gridLabel: { width: sizes.touchTarget },
-  gridCell: { width: 92 },
 }));

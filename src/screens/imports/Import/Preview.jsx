@@ -31,6 +31,7 @@ export default function Preview({ asset, options, report, isBusy, onChooseFile, 
     ({ name, problemCode }) =>
       options[name] || report.errors.some(({ code }) => code === problemCode),
   );
+  const stockColumn = report.columns.find(({ field }) => field === "stock");
   const missingFields = report.missingFields.map((field) => t(`imports.fields.${field}`));
 
   return (
@@ -58,6 +59,12 @@ export default function Preview({ asset, options, report, isBusy, onChooseFile, 
         />
       ) : (
         <CountSummary report={report} />
+      )}
+      {stockColumn && report.updatedCount > 0 && (
+        <Banner
+          icon="alert-circle-outline"
+          message={t("imports.replacesStock", { title: stockColumn.title })}
+        />
       )}
       {ambiguities.map(({ name, values }) => (
         <Card key={name}>

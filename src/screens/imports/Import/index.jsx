@@ -27,8 +27,8 @@ export default function ImportScreen({ route }) {
   const openTab = useOpenTab();
   const isMemberImport = usePermission("manageStore") && route.params?.kind === "members";
   const kind = isMemberImport ? "members" : "products";
-  const flow = useImport(kind);
-  const { reading, preview, result } = flow;
+  const importer = useImport(kind);
+  const { previewRequest, preview, result } = importer;
   const title = t(`imports.${kind}.title`);
 
   if (result) {
@@ -50,17 +50,17 @@ export default function ImportScreen({ route }) {
       <OnlineButton
         label={count > 0 ? t(`imports.${kind}.confirm`, { count }) : t("imports.nothingToImport")}
         isDisabled={count === 0}
-        isBusy={flow.isBusy}
-        onPress={flow.confirmImport}
+        isBusy={importer.isBusy}
+        onPress={importer.confirmImport}
       />
     );
     return (
       <Screen title={title} footer={footer}>
         <Preview
           {...preview}
-          isBusy={flow.isBusy}
-          onChooseFile={flow.chooseFile}
-          onChangeOptions={flow.changeOptions}
+          isBusy={importer.isBusy}
+          onChooseFile={importer.chooseFile}
+          onChangeOptions={importer.changeOptions}
         />
       </Screen>
     );
@@ -69,25 +69,25 @@ export default function ImportScreen({ route }) {
   const footer = (
     <OnlineButton
       icon="folder-open-outline"
-      label={t(reading.isPending ? "imports.reading" : "imports.chooseFile")}
-      isBusy={reading.isPending}
-      onPress={flow.chooseFile}
+      label={t(previewRequest.isPending ? "imports.reading" : "imports.chooseFile")}
+      isBusy={previewRequest.isPending}
+      onPress={importer.chooseFile}
     />
   );
   return (
     <Screen title={title} footer={footer}>
       <ScrollBody>
-        {reading.isPending ? (
+        {previewRequest.isPending ? (
           <SkeletonList padding="none" />
         ) : (
-          <Introduction kind={kind} reading={reading} />
+          <Introduction kind={kind} previewRequest={previewRequest} />
         )}
       </ScrollBody>
     </Screen>
   );
 }
 
-function Introduction({ kind, reading: { error, mutate, variables: asset } }) {
+function Introduction({ kind, previewRequest: { error, mutate, variables: asset } }) {
   const { t } = useTranslation();
   return (
     <>

@@ -29,13 +29,13 @@ export function useImport(kind) {
     setPreview({ asset, options, report });
   }
 
-  const reading = useMutation({ mutationFn: (asset) => loadPreview(asset, {}), gcTime: 0 });
+  const previewRequest = useMutation({ mutationFn: (asset) => loadPreview(asset, {}), gcTime: 0 });
   const [chooseFile] = useAction(async () => {
     // Android reports many different types for a CSV file, so the server checks the format.
     const { assets } = await getDocumentAsync({ base64: false });
     if (!assets) return;
     setPreview(null);
-    reading.mutate(assets[0]);
+    previewRequest.mutate(assets[0]);
   });
   const [changeOptions, isRefreshing] = useAction((changes) =>
     loadPreview(preview.asset, { ...preview.options, ...changes }),
@@ -46,5 +46,5 @@ export function useImport(kind) {
   });
 
   const isBusy = isRefreshing || isImporting;
-  return { reading, preview, result, isBusy, chooseFile, changeOptions, confirmImport };
+  return { previewRequest, preview, result, isBusy, chooseFile, changeOptions, confirmImport };
 }

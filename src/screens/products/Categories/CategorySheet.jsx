@@ -5,9 +5,8 @@ import { object } from "yup";
 import Button from "../../../components/atoms/Button/Button";
 import FormField from "../../../components/molecules/FormField/FormField";
 import { createTextField } from "../../../domain/formFields";
-import { useAction } from "../../../hooks/useAction";
-import { useNotices } from "../../../hooks/useApp";
 import { useAppForm } from "../../../hooks/useAppForm";
+import { useConfirmedAction } from "../../../hooks/useConfirmedAction";
 import { useRegister } from "../../../hooks/useRegister";
 import { enqueueOperation, pickChangedFields } from "../../../state/operations";
 import { TONES } from "../../../theme";
@@ -27,16 +26,15 @@ export default function CategorySheet({ category, onSaved, onClose }) {
   const { t } = useTranslation();
   const register = useRegister();
   const categories = useCategories();
-  const { requestConfirmation } = useNotices();
   const { name = "", icon = ICONS[0], color = TONES[0] } = category ?? {};
 
-  const isNameFree = (text) =>
+  const isNameUnique = (text) =>
     !categories.some(
       (other) => other.id !== category?.id && other.name.toLowerCase() === text.toLowerCase(),
     );
   const form = useAppForm({
     schema: object({
-      name: createTextField().test("free", "products.categories.nameInUse", isNameFree),
+      name: createTextField().test("unique", "products.categories.nameInUse", isNameUnique),
     }),
     defaultValues: { name, icon, color },
     async onSubmit(values) {
@@ -50,17 +48,17 @@ export default function CategorySheet({ category, onSaved, onClose }) {
     },
   });
 
-  const [deleteCategory] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [deleteCategory] = useConfirmedAction(
+    {
       title: t("products.categories.deleteTitle", { name }),
       message: t("products.categories.deleteMessage"),
       confirmLabel: t("common.delete"),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await enqueueOperation(register, "category.delete", { id: category.id });
-    onClose();
-  });
+    },
+    async () => {
+      await enqueueOperation(register, "category.delete", { id: category.id });
+      onClose();
+    },
+  );
 
   const colorOptions = TONES.map((tone) => ({
     value: tone,

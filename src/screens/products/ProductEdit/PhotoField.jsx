@@ -52,7 +52,7 @@ export default function PhotoField({ value, onChange }) {
         >
           <Button
             icon="camera-outline"
-            label={t("products.takePhoto")}
+            label={t("photos.take")}
             isBusy={isTaking}
             isDisabled={!isOnline}
             onPress={handleTake}
@@ -60,7 +60,7 @@ export default function PhotoField({ value, onChange }) {
           <Button
             variant="secondary"
             icon="images-outline"
-            label={t("products.choosePhoto")}
+            label={t("photos.choose")}
             isBusy={isChoosing}
             isDisabled={!isOnline}
             onPress={handleChoose}

@@ -19,7 +19,7 @@ export default function UnitField({ value, onChange, ...props }) {
   const { t } = useTranslation();
   const { formatUnit } = useFormatters();
   const { category } = useStoreSettings();
-  const [isNaming, setIsNaming] = useState(false);
+  const [isCustomUnitOpen, setIsCustomUnitOpen] = useState(false);
   const countedUnits = STANDARD_UNITS.filter((unit) => unit !== "kg");
   const units = [...new Set([...listNicheUnits(category), ...countedUnits, value])];
   const options = [
@@ -31,10 +31,14 @@ export default function UnitField({ value, onChange, ...props }) {
       <SelectField
         options={options}
         value={value}
-        onChange={(unit) => (unit === CUSTOM_UNIT_OPTION ? setIsNaming(true) : onChange(unit))}
+        onChange={(unit) =>
+          unit === CUSTOM_UNIT_OPTION ? setIsCustomUnitOpen(true) : onChange(unit)
+        }
         {...props}
       />
-      {isNaming && <CustomUnitSheet onSave={onChange} onClose={() => setIsNaming(false)} />}
+      {isCustomUnitOpen && (
+        <CustomUnitSheet onSave={onChange} onClose={() => setIsCustomUnitOpen(false)} />
+      )}
     </>
   );
 }

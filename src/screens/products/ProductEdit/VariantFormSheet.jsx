@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "../../../components/atoms/Button/Button";
 import Row from "../../../components/atoms/Row/Row";
+import SwitchRow from "../../../components/molecules/SwitchRow/SwitchRow";
 import { getVariantLabel } from "../../../domain/products";
 import { createVariantSchema } from "../../../domain/productSchema";
 import { useAppForm } from "../../../hooks/useAppForm";
@@ -11,7 +13,7 @@ import FormSheet from "../../shared/FormSheet";
 import MoneyField from "../../shared/MoneyField";
 import VariantFields from "./VariantFields";
 
-/** Edits one cell of the matrix. `onSave` receives the draft as typed, for `productForm` to save. */
+/** Edits one cell of the matrix. `onSave` receives the changed drafts, with numbers as typed. */
 export default function VariantFormSheet({
   productForm,
   draft,
@@ -25,6 +27,9 @@ export default function VariantFormSheet({
   const navigation = useNavigation();
   const hasHistory = useRouteNames().includes("StockRecords") && isSaved;
   const productValues = productForm.getValues();
+  const { size } = draft.attrs;
+  const sameSizeDrafts = otherDrafts.filter(({ attrs }) => size && attrs.size === size);
+  const [isPriceShared, setIsPriceShared] = useState(false);
   const form = useAppForm({
     schema: createVariantSchema(productForm.schemaContext, {
       ...productValues,
@@ -32,7 +37,12 @@ export default function VariantFormSheet({
     }),
     defaultValues: draft,
     onSubmit(_values, onSaved) {
-      onSave(form.getValues());
+      const editedDraft = form.getValues();
+      const repricedDrafts = sameSizeDrafts.map((other) => ({
+        ...other,
+        price: editedDraft.price,
+      }));
+      onSave(isPriceShared ? [editedDraft, ...repricedDrafts] : [editedDraft]);
       onSaved?.();
     },
   });
@@ -53,6 +63,13 @@ export default function VariantFormSheet({
         placeholder={productValues.price}
         hint={t("products.variantPriceHint")}
       />
+      {sameSizeDrafts.length > 0 && (
+        <SwitchRow
+          label={t("products.sharePrice", { size })}
+          value={isPriceShared}
+          onChange={setIsPriceShared}
+        />
+      )}
       <VariantFields form={form} productForm={productForm} />
       <Row>
         {hasHistory && (

@@ -6,13 +6,14 @@ import Card from "../../../components/atoms/Card/Card";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
 import Section from "../../../components/molecules/Section/Section";
 import {
-  addOption,
   hasOptions,
+  hasSizedGoods,
   listOptions,
-  MAX_VARIANTS,
   removeOption,
 } from "../../../domain/variantMatrix";
 import { useNotices } from "../../../hooks/useApp";
+import { useStoreSettings } from "../../../hooks/useRegister";
+import MatrixActions from "./MatrixActions";
 import OptionField from "./OptionField";
 import VariantFields from "./VariantFields";
 import VariantFormSheet from "./VariantFormSheet";
@@ -20,19 +21,16 @@ import VariantMatrix from "./VariantMatrix";
 
 export default function VariantsSection({ form, product }) {
   const { t } = useTranslation();
-  const { requestConfirmation, showToast } = useNotices();
+  const { requestConfirmation } = useNotices();
+  const isSizedStore = hasSizedGoods(useStoreSettings().category);
   const drafts = useWatch({ control: form.control, name: "variants" });
   const isMatrix = hasOptions(drafts);
-  const [isExpanded, setIsExpanded] = useState(isMatrix);
+  const [isExpanded, setIsExpanded] = useState(isMatrix || (isSizedStore && !product));
   const [openDraft, setOpenDraft] = useState(null);
 
-  function setDrafts(newDrafts) {
-    if (newDrafts.length <= MAX_VARIANTS) form.changeValue("variants", newDrafts);
-    else showToast(t("products.tooManyVariants", { limit: MAX_VARIANTS }), { tone: "error" });
-  }
-
-  function saveDraft(draft) {
-    setDrafts([...new Map([...drafts, draft].map((item) => [item.id, item])).values()]);
+  function saveDrafts(changedDrafts) {
+    const draftsById = new Map([...drafts, ...changedDrafts].map((draft) => [draft.id, draft]));
+    form.changeVariants([...draftsById.values()]);
     setOpenDraft(null);
   }
 
@@ -46,17 +44,15 @@ export default function VariantsSection({ form, product }) {
       isDestructive: true,
     };
     if (hasData && !(await requestConfirmation(dialog))) return;
-    setDrafts(keptDrafts);
+    form.changeVariants(keptDrafts);
     setOpenDraft(null);
   }
 
   const renderOptionField = (attribute) => (
     <OptionField
+      form={form}
       attribute={attribute}
       values={listOptions(drafts, attribute).filter(Boolean)}
-      onAdd={(values) =>
-        setDrafts(values.reduce((result, value) => addOption(result, attribute, value), drafts))
-      }
       onRemove={(value) => keepDrafts(removeOption(drafts, attribute, value))}
     />
   );
@@ -64,18 +60,23 @@ export default function VariantsSection({ form, product }) {
 
   return (
     <Section title={t("products.stockAndBarcodes")}>
-      {!isMatrix && (
+      {isExpanded && (
+        <Card>
+          {renderOptionField("size")}
+          {renderOptionField("color")}
+        </Card>
+      )}
+      {isMatrix ? (
+        <Card gap="sm">
+          <MatrixActions form={form} drafts={drafts} />
+          <VariantMatrix form={form} drafts={drafts} onOpen={setOpenDraft} />
+        </Card>
+      ) : (
         <Card>
           <VariantFields form={form} namePrefix="variants.0." />
         </Card>
       )}
-      {isExpanded ? (
-        <Card>
-          {renderOptionField("size")}
-          {renderOptionField("color")}
-          {isMatrix && <VariantMatrix form={form} drafts={drafts} onOpen={setOpenDraft} />}
-        </Card>
-      ) : (
+      {!isExpanded && (
         <Card isList>
           <ListRow
             hasChevron
@@ -92,7 +93,7 @@ export default function VariantsSection({ form, product }) {
           draft={openDraft}
           otherDrafts={otherDrafts}
           isSaved={product?.variants.some(({ id }) => id === openDraft.id)}
-          onSave={saveDraft}
+          onSave={saveDrafts}
           onRemove={() => keepDrafts(otherDrafts)}
           onClose={() => setOpenDraft(null)}
         />

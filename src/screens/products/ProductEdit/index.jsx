@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import Button from "../../../components/atoms/Button/Button";
@@ -40,7 +41,13 @@ function ProductForm({ product, barcode }) {
   const { t } = useTranslation();
   const form = useProductForm(product, barcode);
   useCatalogSuggestion(form, barcode);
-  const links = useProductLinks(product);
+  const navigation = useNavigation();
+  // The linked screens show the saved product, so edits are saved first.
+  const links = useProductLinks(product, (...route) =>
+    form.isDirty
+      ? form.saveProduct(() => navigation.replace(...route))
+      : navigation.navigate(...route),
+  );
   const setArchived = useArchiving();
   const [restoreProduct] = useAction(() => setArchived([product], false));
   const [archiveProduct] = useAction(async () => {
@@ -51,7 +58,11 @@ function ProductForm({ product, barcode }) {
     <Screen
       title={product ? undefined : t("products.new")}
       footer={
-        <Button label={t("products.save")} isBusy={form.isSaving} onPress={form.submitForm} />
+        <Button
+          label={t("products.save")}
+          isBusy={form.isSaving}
+          onPress={() => form.saveProduct()}
+        />
       }
     >
       {product?.isArchived && (
@@ -70,7 +81,11 @@ function ProductForm({ product, barcode }) {
         {product && !product.isArchived && (
           <Card isList>
             {links.map((link) => (
-              <ListRow key={link.title} {...link} />
+              <ListRow
+                key={link.title}
+                subtitle={form.isDirty && t("products.savesFirst")}
+                {...link}
+              />
             ))}
             <ListRow
               icon="archive-outline"

@@ -7,7 +7,12 @@ import { shiftDecimal } from "../../../domain/numberInput";
 import { getCountedStock, listActiveVariants } from "../../../domain/products";
 import { createProductSchema } from "../../../domain/productSchema";
 import { listActiveUnits } from "../../../domain/units";
-import { createVariantDraft, hasOptions } from "../../../domain/variantMatrix";
+import {
+  addTypedOptions,
+  createVariantDraft,
+  hasOptions,
+  MAX_VARIANTS,
+} from "../../../domain/variantMatrix";
 import { useNotices, useServices } from "../../../hooks/useApp";
 import { useAppForm } from "../../../hooks/useAppForm";
 import { useDiscardGuard } from "../../../hooks/useDiscardGuard";
@@ -15,6 +20,8 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { useCollection, useRegister, useStoreSettings } from "../../../hooks/useRegister";
 import { useServerQuery } from "../../../hooks/useServerQuery";
 import { saveProductForm } from "../../../state/products";
+
+const EMPTY_OPTION_TEXTS = { size: "", color: "" };
 
 /** Edits `product`, or with none creates a product whose barcode starts as `barcode`. */
 export function useProductForm(product, barcode) {
@@ -44,12 +51,12 @@ export function useProductForm(product, barcode) {
   const form = useAppForm({
     schema: createProductSchema(schemaContext),
     defaultValues,
-    async onSubmit(values) {
+    async onSubmit({ optionTexts, ...values }, navigate) {
       // Without options the form shows one price, which the only variant must not override.
       if (!hasOptions(values.variants)) values.variants[0].price = null;
       await saveProductForm(register, original && { ...original, cost: savedCost }, values);
       showToast(t("common.saved"));
-      leaveScreen();
+      leaveScreen(navigate);
     },
   });
   const leaveScreen = useDiscardGuard(form.isDirty);
@@ -62,7 +69,38 @@ export function useProductForm(product, barcode) {
   const changeValue = (name, value) =>
     form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
 
-  return { ...form, changeValue, schemaContext, costQuery: original && costQuery, leaveScreen };
+  /** Returns false, and changes nothing, if there are too many `drafts`. */
+  function changeVariants(drafts) {
+    const isWithinLimit = drafts.length <= MAX_VARIANTS;
+    if (isWithinLimit) changeValue("variants", drafts);
+    else showToast(t("products.tooManyVariants", { limit: MAX_VARIANTS }), { tone: "error" });
+    return isWithinLimit;
+  }
+
+  /** Turns the text in the size and colour fields into variants. Returns false if it cannot. */
+  function commitTypedOptions() {
+    const { variants, optionTexts } = form.getValues();
+    if (!changeVariants(addTypedOptions(variants, optionTexts))) return false;
+    changeValue("optionTexts", EMPTY_OPTION_TEXTS);
+    return true;
+  }
+
+  /** `navigate` leaves the screen after the save; the default goes back. */
+  function saveProduct(navigate) {
+    // On a phone, pressing a button does not blur the field that is being typed in.
+    if (commitTypedOptions()) form.submitForm(navigate);
+  }
+
+  return {
+    ...form,
+    schemaContext,
+    costQuery: original && costQuery,
+    changeValue,
+    changeVariants,
+    commitTypedOptions,
+    saveProduct,
+    leaveScreen,
+  };
 }
 
 function buildDefaultValues(register, formatters, product, barcode) {
@@ -94,6 +132,7 @@ function buildDefaultValues(register, formatters, product, barcode) {
     isFavorite: product?.isFavorite ?? false,
     mainUnit: product?.mainUnit ?? listNicheUnits(register.getStore().category)[0],
     variants,
+    optionTexts: EMPTY_OPTION_TEXTS,
     // `useFieldArray` reserves the name `id`.
     units: (product ? listActiveUnits(product) : []).map((unit) => ({
       unitId: unit.id,

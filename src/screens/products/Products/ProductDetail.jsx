@@ -30,7 +30,7 @@ export function ProductPane({ product }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canEdit = usePermission("manageStock");
-  const links = useProductLinks(product);
+  const links = useProductLinks(product, navigation.navigate);
   if (!product) {
     return (
       <EmptyState
@@ -43,14 +43,15 @@ export function ProductPane({ product }) {
   return (
     <>
       <ScrollBody>
-        <ProductDetail product={product} />
-        {links.length > 0 && (
-          <Card isList>
-            {links.map((link) => (
-              <ListRow key={link.title} {...link} />
-            ))}
-          </Card>
-        )}
+        <ProductDetail product={product}>
+          {links.length > 0 && (
+            <Card isList>
+              {links.map((link) => (
+                <ListRow key={link.title} {...link} />
+              ))}
+            </Card>
+          )}
+        </ProductDetail>
       </ScrollBody>
       {canEdit && (
         <FooterBar>
@@ -65,7 +66,7 @@ export function ProductPane({ product }) {
   );
 }
 
-function ProductDetail({ product }) {
+function ProductDetail({ product, children }) {
   const { t } = useTranslation();
   const { formatMoney, formatQuantity } = useFormatters();
   const variants = listActiveVariants(product);
@@ -74,6 +75,7 @@ function ProductDetail({ product }) {
       <Card isList>
         <ProductRow product={product} />
       </Card>
+      {children}
       <Section title={t("products.soldAs")}>
         <Card isList>
           {variants.map((variant) => (
@@ -90,7 +92,7 @@ function ProductDetail({ product }) {
               key={unit.id}
               title={`${formatQuantity(1, unit.secondaryUnit)} = ${formatQuantity(unit.factor, product.mainUnit)}`}
               subtitle={unit.barcode ?? t("products.noBarcode")}
-              value={formatMoney(getUnitPrice(product, product.variants[0], unit))}
+              value={formatMoney(getUnitPrice(product, variants[0] ?? product, unit))}
             />
           ))}
         </Card>

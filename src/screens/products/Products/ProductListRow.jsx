@@ -10,7 +10,7 @@ import ProductRow from "../../shared/ProductRow";
 import StockPill from "../../shared/StockPill";
 
 /** A checkbox when `isSelected` is given. Both handlers receive the product. */
-function ProductListRow({ product, needsRestock, slowDays, isSelected, onLongPress, ...props }) {
+function ProductListRow({ product, restockAlerts, slowAlerts, isSelected, onLongPress, ...props }) {
   const checkboxProps = isSelected !== undefined && {
     role: "checkbox",
     "aria-checked": isSelected,
@@ -26,7 +26,7 @@ function ProductListRow({ product, needsRestock, slowDays, isSelected, onLongPre
   return (
     <ProductRow
       product={product}
-      badge={<AlertPill product={product} needsRestock={needsRestock} slowDays={slowDays} />}
+      badge={<AlertPill product={product} restockAlerts={restockAlerts} slowAlerts={slowAlerts} />}
       onLongPress={onLongPress && (() => onLongPress(product))}
       {...props}
       {...checkboxProps}
@@ -34,16 +34,33 @@ function ProductListRow({ product, needsRestock, slowDays, isSelected, onLongPre
   );
 }
 
-function AlertPill({ product, needsRestock, slowDays }) {
+/** An alert on only some of the variants says how many, since the others sell and are in stock. */
+function AlertPill({ product, restockAlerts = [], slowAlerts = [] }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const variants = listActiveVariants(product);
   const qty = useSyncData(({ records }) =>
-    needsRestock ? getCountedStock(listActiveVariants(product), records.stockLevels) : null,
+    restockAlerts.length > 0 ? getCountedStock(variants, records.stockLevels) : null,
   );
+  const isPartial = (alerts) => alerts.length > 0 && alerts.length < variants.length;
+  const describePart = (key, alerts) =>
+    t(key, { alertCount: alerts.length, variantCount: variants.length });
+
+  if (isPartial(restockAlerts)) {
+    return (
+      <Pill tone="warning" label={describePart("products.partlyRestockPill", restockAlerts)} />
+    );
+  }
   if (qty > 0) {
     return <Pill tone="warning" label={t("products.restockPill", { qty: formatNumber(qty) })} />;
   }
-  if (slowDays) return <Pill tone="info" label={t("products.slowPill", { count: slowDays })} />;
+  if (isPartial(slowAlerts)) {
+    return <Pill tone="info" label={describePart("products.partlySlowPill", slowAlerts)} />;
+  }
+  if (slowAlerts.length > 0) {
+    const count = Math.min(...slowAlerts.map((alert) => alert.idleDays));
+    return <Pill tone="info" label={t("products.slowPill", { count })} />;
+  }
   return <StockPill product={product} />;
 }
 

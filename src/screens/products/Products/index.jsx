@@ -61,8 +61,8 @@ export default function ProductsScreen() {
   const renderRow = (product) => (
     <ProductListRow
       product={product}
-      needsRestock={alerts.restockProductIds.has(product.id)}
-      slowDays={alerts.slowDaysByProductId.get(product.id)}
+      restockAlerts={alerts.restockByProductId.get(product.id)}
+      slowAlerts={alerts.slowByProductId.get(product.id)}
       isSelected={selectedIds?.has(product.id)}
       isHighlighted={isWide && product.id === viewedId}
       onPress={handlePress}
@@ -70,7 +70,7 @@ export default function ProductsScreen() {
     />
   );
   const count = list.activeCount;
-  const addAction = { icon: "add", label: t("products.add"), onPress: addProduct };
+  const addAction = { icon: "add", label: t("products.add"), onPress: () => addProduct() };
 
   return (
     <SplitView pane={<ProductPane product={viewedProduct} />}>

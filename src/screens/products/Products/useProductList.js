@@ -16,7 +16,7 @@ export function useProductList(alerts) {
   const stockLevels = useCollection("stockLevels");
   const categories = useCategories();
   const [query, setQuery] = useState("");
-  const settledQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
+  const debouncedQuery = useDebouncedValue(query, SEARCH_DELAY_MS);
   const [chosenFilter, setFilter] = useState("all");
   const [order, setOrder] = useState("name");
   const activeCount = useMemo(() => searchProducts(products, "").length, [products]);
@@ -25,8 +25,8 @@ export function useProductList(alerts) {
     count > 0 ? [{ value, label: t(`products.filters.${value}`, { count }) }] : [];
   const filterOptions = [
     { value: "all", label: t("common.all") },
-    ...buildCountedOption("restock", alerts.restockProductIds.size),
-    ...buildCountedOption("slow", alerts.slowDaysByProductId.size),
+    ...buildCountedOption("restock", alerts.restockByProductId.size),
+    ...buildCountedOption("slow", alerts.slowByProductId.size),
     ...categories.map(({ id, name }) => ({ value: id, label: name })),
     ...buildCountedOption("archived", products.size - activeCount),
   ];
@@ -34,9 +34,9 @@ export function useProductList(alerts) {
   const filter = filterOptions.some(({ value }) => value === chosenFilter) ? chosenFilter : "all";
 
   const matches = useMemo(() => {
-    const results = searchProducts(products, settledQuery, { isArchived: filter === "archived" });
+    const results = searchProducts(products, debouncedQuery, { isArchived: filter === "archived" });
     return sortProducts(results.filter(createPredicate(filter, alerts)), order, stockLevels);
-  }, [products, settledQuery, filter, alerts, order, stockLevels]);
+  }, [products, debouncedQuery, filter, alerts, order, stockLevels]);
 
   return {
     isEmpty: products.size === 0,
@@ -52,9 +52,9 @@ export function useProductList(alerts) {
   };
 }
 
-function createPredicate(filter, { restockProductIds, slowDaysByProductId }) {
+function createPredicate(filter, { restockByProductId, slowByProductId }) {
   if (filter === "all" || filter === "archived") return () => true;
-  if (filter === "restock") return ({ id }) => restockProductIds.has(id);
-  if (filter === "slow") return ({ id }) => slowDaysByProductId.has(id);
+  if (filter === "restock") return ({ id }) => restockByProductId.has(id);
+  if (filter === "slow") return ({ id }) => slowByProductId.has(id);
   return ({ categoryId }) => categoryId === filter;
 }

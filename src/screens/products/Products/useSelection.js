@@ -1,4 +1,6 @@
+import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
+import { BackHandler, Platform } from "react-native";
 
 /** `selectedIds` is a Set while the list is in selection mode, and otherwise null. */
 export function useSelection() {
@@ -10,5 +12,17 @@ export function useSelection() {
       return ids;
     });
   }, []);
+  const isSelecting = selectedIds !== null;
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || Platform.OS !== "android") return undefined;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        setSelectedIds(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSelecting]),
+  );
+
   return { selectedIds, setSelectedIds, toggleProduct };
 }

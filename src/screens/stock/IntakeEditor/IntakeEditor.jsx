@@ -142,7 +142,7 @@ export default function IntakeEditor({
           clearDraft();
         }}
       />
-      {editor.sheet && <LineSheets editor={editor} />}
+      {editor.sheet && <LineSheets editor={editor} lines={draft.lines} />}
     </>
   );
   return note ? (

@@ -14,11 +14,7 @@ export default function LineActions({ line, editor, children }) {
         label={t("intakes.removeLine")}
         onPress={() => editor.deleteLine(line)}
       />
-      <Chip
-        icon="swap-horizontal"
-        label={t("intakes.changeProduct")}
-        onPress={() => editor.openSheet("match", line)}
-      />
+      <Chip label={t("intakes.changeProduct")} onPress={() => editor.openSheet("match", line)} />
       {children}
     </Row>
   );

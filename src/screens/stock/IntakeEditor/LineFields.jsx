@@ -12,9 +12,9 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { useStoreSettings } from "../../../hooks/useRegister";
 import MoneyField from "../../shared/MoneyField";
 import QuantityField from "../parts/QuantityField";
-import VariantGrid from "./VariantGrid";
+import VariantSplit from "./VariantSplit";
 
-/** The fields of `form` from `useIntakeLineForm`, with what is doubtful about `line`. */
+/** The fields of `form` from `useIntakeLineForm`, with a banner for each flag of `line`. */
 export default function LineFields({ form, line, product, previousCost }) {
   const { t } = useTranslation();
   const { formatMoney, formatPercent, formatUnit } = useFormatters();
@@ -33,15 +33,17 @@ export default function LineFields({ form, line, product, previousCost }) {
   return (
     <>
       <Row align="flex-start">
-        <FormField
-          isFlexible
-          selectTextOnFocus
-          form={form}
-          name="qty"
-          inputMode="decimal"
-          label={t("common.quantity")}
-          tone={getTone("amountMismatch", "qtyDerived")}
-        />
+        {!form.isQtySummed && (
+          <FormField
+            isFlexible
+            selectTextOnFocus
+            form={form}
+            name="qty"
+            inputMode="decimal"
+            label={t("common.quantity")}
+            tone={getTone("amountMismatch", "qtyDerived")}
+          />
+        )}
         <FormField
           isFlexible
           form={form}
@@ -66,7 +68,7 @@ export default function LineFields({ form, line, product, previousCost }) {
           label={t("intakes.factor", { unit: formatUnit(editedLine.unit) })}
         />
       )}
-      {form.splitVariants.length > 0 && <VariantGrid form={form} />}
+      {form.splitVariants.length > 0 && <VariantSplit form={form} product={product} />}
       <ProblemBanner form={form} line={line} product={product} />
       {costRise && (
         <Banner

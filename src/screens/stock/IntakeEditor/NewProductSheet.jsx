@@ -7,10 +7,16 @@ import FormField from "../../../components/molecules/FormField/FormField";
 import SelectField from "../../../components/molecules/SelectField/SelectField";
 import { isValidGtin } from "../../../domain/barcodes/gtin";
 import { createAmountField, createTextField } from "../../../domain/formFields";
-import { MAX_BARCODE_LENGTH } from "../../../domain/limits";
+import { MAX_BARCODE_LENGTH, MAX_NAME_LENGTH } from "../../../domain/limits";
 import { listNicheUnits } from "../../../domain/niches";
 import { suggestMainUnit } from "../../../domain/stock/intakeUnits";
 import { STANDARD_UNITS } from "../../../domain/units";
+import {
+  addTypedOptions,
+  createVariantDraft,
+  hasSizedGoods,
+  MAX_VARIANTS,
+} from "../../../domain/variantMatrix";
 import { useAppForm } from "../../../hooks/useAppForm";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useRegister, useStoreSettings } from "../../../hooks/useRegister";
@@ -18,14 +24,16 @@ import { enqueueOperation } from "../../../state/operations";
 import FormSheet from "../../shared/FormSheet";
 import MoneyField from "../../shared/MoneyField";
 
-/** Creates the product that `line` delivers, and passes it to `onCreate`. */
-export default function NewProductSheet({ line, name, onCreate, onClose }) {
+/** Creates the product that `line` delivers, in the `sizes` on its note, and passes it to `onCreate`. */
+export default function NewProductSheet({ line, name, sizes, onCreate, onClose }) {
   const { t } = useTranslation();
   const register = useRegister();
   const { formatMoney, formatUnit } = useFormatters();
   const { currencyDecimals, category } = useStoreSettings();
   const barcode = findLineBarcode(line);
 
+  // A scanned barcode identifies one variant, so its product starts with no options.
+  const hasOptionFields = sizes.length > 0 || (hasSizedGoods(category) && !barcode);
   const form = useAppForm({
     schema: object({
       name: createTextField(),
@@ -35,9 +43,17 @@ export default function NewProductSheet({ line, name, onCreate, onClose }) {
       name,
       price: "",
       mainUnit: suggestMainUnit(line) ?? listNicheUnits(category)[0],
+      optionTexts: { size: sizes.join(", "), color: "" },
     },
-    async onSubmit(values) {
-      const variants = [{ id: generateId(), barcodes: barcode ? [barcode] : [] }];
+    async onSubmit({ optionTexts, ...values }) {
+      const drafts = addTypedOptions([createVariantDraft()], optionTexts);
+      if (drafts.length > MAX_VARIANTS) {
+        const message = { key: "products.tooManyVariants", limit: MAX_VARIANTS };
+        form.setError("optionTexts.size", { message });
+        return;
+      }
+      const barcodes = barcode && drafts.length === 1 ? [barcode] : [];
+      const variants = drafts.map(({ id, attrs }) => ({ id, attrs, barcodes }));
       const payload = { id: generateId(), ...values, weighed: values.mainUnit === "kg", variants };
       await enqueueOperation(register, "product.save", payload);
       onCreate(register.getRecords().products.get(payload.id));
@@ -71,6 +87,18 @@ export default function NewProductSheet({ line, name, onCreate, onClose }) {
           options={STANDARD_UNITS.map((unit) => ({ value: unit, label: formatUnit(unit) }))}
         />
       </Row>
+      {hasOptionFields &&
+        ["size", "color"].map((attribute) => (
+          <FormField
+            key={attribute}
+            form={form}
+            name={`optionTexts.${attribute}`}
+            label={t(`products.options.${attribute}.label`)}
+            placeholder={t(`products.options.${attribute}.example`)}
+            maxLength={MAX_NAME_LENGTH}
+            autoCorrect={false}
+          />
+        ))}
     </FormSheet>
   );
 }

@@ -7,13 +7,13 @@ import Pill from "../../../components/atoms/Pill/Pill";
 import Row from "../../../components/atoms/Row/Row";
 import Stack from "../../../components/atoms/Stack/Stack";
 import { useRecord } from "../../../hooks/useRegister";
-import { describeVariant } from "../parts/variantText";
+import { describeVariant, getNoteText } from "../parts/variantText";
 import IntakeLineRow from "./IntakeLineRow";
 import LineActions from "./LineActions";
 import LineFields from "./LineFields";
 import { useIntakeLineForm } from "./useIntakeLineForm";
 
-/** A line that needs a product, or whose figures need a look. */
+/** A line that has no product, or for which `findLineProblem` reports a problem. */
 export default function ProblemCard({ line, previousCost, editor }) {
   const { t } = useTranslation();
   const product = useRecord("products", line.productId);
@@ -33,7 +33,7 @@ export default function ProblemCard({ line, previousCost, editor }) {
       <IntakeLineRow
         line={line}
         leading={null}
-        title={line.noteName || t("intakes.unnamedLine")}
+        title={getNoteText(line) || t("intakes.unnamedLine")}
         value={null}
         badge={<Pill icon="add" label={t("intakes.matchOrCreate")} />}
         onPress={() => editor.openLine(line)}
@@ -52,7 +52,7 @@ function FiguresCard({ line, product, previousCost, editor }) {
           <AppText variant="strong">{describeVariant(product, line.variantId)}</AppText>
           {Boolean(line.noteName) && (
             <AppText variant="caption" color="secondary">
-              {t("intakes.readAs", { name: line.noteName })}
+              {t("intakes.readAs", { name: getNoteText(line) })}
             </AppText>
           )}
         </Stack>

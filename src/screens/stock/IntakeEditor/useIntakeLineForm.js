@@ -7,23 +7,27 @@ import {
 } from "../../../domain/formFields";
 import { listActiveVariants } from "../../../domain/products";
 import { COST_EXTRA_PLACES } from "../../../domain/productSchema";
-import { findLineProblem } from "../../../domain/stock/intakeLines";
+import { findLineProblem, sumAllocations } from "../../../domain/stock/intakeLines";
 import { listIntakeUnits } from "../../../domain/stock/intakeUnits";
 import { useAppForm } from "../../../hooks/useAppForm";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useStoreSettings } from "../../../hooks/useRegister";
+import { createQuantityGridField, mapVariantsById } from "../../products/VariantGrid/QuantityGrid";
 
 /** The form for a matched line. `editedLine` is the line as typed so far, with null for bad text. */
 export function useIntakeLineForm(line, product, onSave) {
   const { currencyDecimals } = useStoreSettings();
   const { formatDecimalInput, formatMoneyInput } = useFormatters();
   const splitVariants = line.variantId ? [] : listActiveVariants(product);
-  const mapVariants = (getValue) =>
-    Object.fromEntries(splitVariants.map(({ id }) => [id, getValue(id)]));
   const findFactor = (name) => listIntakeUnits(product).find(({ unit }) => unit === name)?.factor;
+  // Without a note's quantity or a pack count to check against, the grid alone gives the quantity.
+  const isQtySummed = (unit) =>
+    splitVariants.length > 0 && !line.noteName && findFactor(unit) === 1;
 
   const schema = object({
-    qty: createQuantityField({ weighed: true }),
+    qty: createQuantityField({ weighed: true, isRequired: false }).when("unit", ([unit], field) =>
+      isQtySummed(unit) ? field.transform(() => null) : field.required("validation.required"),
+    ),
     factor: createDecimalField({ isRequired: false, min: 1 }).when("unit", ([unit], field) =>
       findFactor(unit) ? field : field.required("validation.required"),
     ),
@@ -31,25 +35,20 @@ export function useIntakeLineForm(line, product, onSave) {
       isRequired: false,
       extraPlaces: COST_EXTRA_PLACES,
     }),
-    split: object(
-      mapVariants(() =>
-        createQuantityField({ weighed: product.weighed, isZeroAllowed: true, isRequired: false }),
-      ),
-    ),
+    split: createQuantityGridField(splitVariants, product.weighed),
   });
 
   function buildLine({ qty, unit, factor, cost, split }) {
-    const allocations = Object.entries(split).map(([variantId, splitQty]) => ({
-      variantId,
-      qty: splitQty,
-    }));
+    const allocations = splitVariants
+      .map(({ id }) => ({ variantId: id, qty: split[id] }))
+      .filter((allocation) => allocation.qty > 0);
     return {
       ...line,
       unit,
-      qty: qty || null,
+      qty: (isQtySummed(unit) ? sumAllocations(allocations) : qty) || null,
       factor: findFactor(unit) ?? (factor || null),
       cost: Number.isNaN(cost) ? null : cost,
-      allocations: allocations.filter((allocation) => allocation.qty > 0),
+      allocations,
       flags: [],
     };
   }
@@ -61,7 +60,7 @@ export function useIntakeLineForm(line, product, onSave) {
       unit: line.unit,
       factor: findFactor(line.unit) ? "" : formatDecimalInput(line.factor),
       cost: formatMoneyInput(line.cost),
-      split: mapVariants((id) =>
+      split: mapVariantsById(splitVariants, ({ id }) =>
         formatDecimalInput(line.allocations.find(({ variantId }) => variantId === id)?.qty),
       ),
     },
@@ -69,10 +68,16 @@ export function useIntakeLineForm(line, product, onSave) {
       const savedLine = buildLine(values);
       const problem = findLineProblem(savedLine, product);
       if (problem) form.setError("root", { message: problem });
-      else onSave(savedLine);
+      else onSave(savedLine, product);
     },
   });
 
   const editedLine = buildLine(schema.cast(form.watch(), { assert: false }));
-  return { ...form, editedLine, splitVariants, isCustomUnit: !findFactor(editedLine.unit) };
+  return {
+    ...form,
+    editedLine,
+    splitVariants,
+    isQtySummed: isQtySummed(editedLine.unit),
+    isCustomUnit: !findFactor(editedLine.unit),
+  };
 }

@@ -5,6 +5,7 @@ import {
   createIntakeLine,
   findLineProblem,
   mergeIntakeLine,
+  putIntakeLine,
 } from "../../../domain/stock/intakeLines";
 import { useCollection } from "../../../hooks/useRegister";
 import { useLineRemoval } from "../parts/useLineRemoval";
@@ -17,19 +18,15 @@ export function useIntakeLines(changeDraft) {
   const openSheet = (type, line) => setSheet({ type, line });
   const closeSheet = () => setSheet(null);
 
-  function saveLine(line) {
-    changeDraft(({ lines }) => ({
-      lines: lines.some(({ id }) => id === line.id)
-        ? lines.map((other) => (other.id === line.id ? line : other))
-        : [line, ...lines],
-    }));
+  function saveLine(line, product) {
+    changeDraft(({ lines }) => ({ lines: putIntakeLine(lines, line, product) }));
     closeSheet();
   }
 
   /** A line from a note has its figures already; any other opens for them. */
   function matchLine(line, product, options) {
     const matchedLine = assignProduct(line, product, options);
-    if (line.noteName) saveLine(matchedLine);
+    if (line.noteName) saveLine(matchedLine, product);
     if (!line.noteName || findLineProblem(matchedLine, product)) openSheet("edit", matchedLine);
   }
 

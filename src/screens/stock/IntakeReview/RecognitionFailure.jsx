@@ -6,6 +6,7 @@ import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
 import FooterBar from "../../../components/molecules/FooterBar/FooterBar";
 import { useAction } from "../../../hooks/useAction";
 import { useServices } from "../../../hooks/useApp";
+import { useConfirmedAction } from "../../../hooks/useConfirmedAction";
 import { describeError } from "../../../i18n/errorText";
 
 // Reading the same pages again cannot fix these.
@@ -20,15 +21,26 @@ export default function RecognitionFailure({ intake, onRetry }) {
     await api.intakes.retryRecognition(intake.id);
     await onRetry();
   });
-  const [handleRetake, isDiscarding] = useAction(async () => {
+  const [handleRetake, isRetaking] = useAction(async () => {
     await api.intakes.discardIntake(intake.id);
     navigation.replace("NoteCapture");
   });
+  const [handleDiscard, isDiscarding] = useConfirmedAction(
+    {
+      title: t("intakes.discardTitle"),
+      message: t("intakes.discardPhotoMessage"),
+      confirmLabel: t("intakes.discard"),
+    },
+    async () => {
+      await api.intakes.discardIntake(intake.id);
+      navigation.goBack();
+    },
+  );
   const canRetry = !PHOTO_ERROR_CODES.includes(intake.errorCode);
   const retakeAction = {
     icon: "camera-outline",
     label: t("intakes.retake"),
-    isBusy: isDiscarding,
+    isBusy: isRetaking,
     onPress: handleRetake,
   };
 
@@ -40,7 +52,15 @@ export default function RecognitionFailure({ intake, onRetry }) {
         title={t("intakes.failedTitle")}
         message={describeError(t, { code: intake.errorCode })}
         action={canRetry && { ...retakeAction, variant: "plain" }}
-      />
+      >
+        <Button
+          isCompact
+          variant="plain"
+          label={t("intakes.discard")}
+          isBusy={isDiscarding}
+          onPress={handleDiscard}
+        />
+      </EmptyState>
       <FooterBar>
         <Button
           isCompact

@@ -9,7 +9,7 @@ import { useAppForm } from "../../../hooks/useAppForm";
 import { useFormatters } from "../../../hooks/useFormatters";
 import FormSheet from "../../shared/FormSheet";
 import QuantityField from "../parts/QuantityField";
-import { describeVariant } from "../parts/variantText";
+import { findVariantLabel } from "../parts/variantText";
 import SupplierField from "../Suppliers/SupplierField";
 
 export default function PurchaseItemSheet({ item, onSave, onClose }) {
@@ -31,7 +31,8 @@ export default function PurchaseItemSheet({ item, onSave, onClose }) {
   return (
     <FormSheet
       form={form}
-      title={describeVariant(product, id)}
+      title={product.name}
+      subtitle={findVariantLabel(product, id)}
       submitLabel={t("common.save")}
       onClose={onClose}
     >

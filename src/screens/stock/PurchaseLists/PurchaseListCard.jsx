@@ -15,6 +15,7 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { useRegister } from "../../../hooks/useRegister";
 import { loadStockDrafts, putStockDraft } from "../../../state/stockDrafts";
 import { useUnitCosts } from "../parts/useUnitCosts";
+import VariantRow from "../parts/VariantRow";
 import SupplierField from "../Suppliers/SupplierField";
 import OrderSheet from "./OrderSheet";
 
@@ -62,10 +63,12 @@ export default function PurchaseListCard({ supplier, items, onEditItem, onSave }
         </Stack>
       )}
       {items.map((item) => (
-        <ListRow
+        <VariantRow
           key={item.id}
           hasChevron
-          title={item.name}
+          leading={null}
+          product={item.product}
+          variantId={item.id}
           value={formatStock(item.product, item.qty)}
           onPress={() => onEditItem(item)}
         />

@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 import Button from "../../../components/atoms/Button/Button";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
 import ScrollBody from "../../../components/molecules/ScrollBody/ScrollBody";
+import { listActiveVariants } from "../../../domain/products";
 import { useCollection, useIsOnline } from "../../../hooks/useRegister";
 import QueryContent from "../../shared/QueryContent";
 import Screen from "../../shared/Screen";
-import VariantPicker from "../parts/VariantPicker";
+import ProductPickerSheet from "../parts/ProductPickerSheet";
 import { attachProducts } from "../parts/variantText";
 import { useSuppliers } from "../Suppliers/useSuppliers";
+import PurchaseGridSheet from "./PurchaseGridSheet";
 import PurchaseItemSheet from "./PurchaseItemSheet";
 import PurchaseListCard from "./PurchaseListCard";
 import { usePurchaseItems } from "./usePurchaseItems";
@@ -22,9 +24,8 @@ export default function PurchaseListsScreen({ navigation }) {
   const { query, saveItems } = usePurchaseItems();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [editedItem, setEditedItem] = useState(null);
-  const items = attachProducts(query.data ?? [], products).sort((a, b) =>
-    a.name.localeCompare(b.name),
-  );
+  const [gridProduct, setGridProduct] = useState(null);
+  const items = attachProducts(query.data ?? [], products).sort(compareItems);
   const findSupplier = (item) => suppliers.find(({ id }) => id === item.supplierId) ?? null;
   const lists = [...suppliers, null]
     .map((supplier) => ({
@@ -33,11 +34,15 @@ export default function PurchaseListsScreen({ navigation }) {
     }))
     .filter((list) => list.items.length > 0);
 
-  function handleSelect(product, id) {
+  function handleSelect(product) {
     setIsPickerOpen(false);
-    setEditedItem(
-      items.find((item) => item.id === id) ?? { id, product, supplierId: null, qty: null },
-    );
+    const variants = listActiveVariants(product);
+    if (variants.length === 1) {
+      const newItem = { id: variants[0].id, product, supplierId: null, qty: null };
+      setEditedItem(items.find(({ id }) => id === newItem.id) ?? newItem);
+    } else {
+      setGridProduct(product);
+    }
   }
 
   const content =
@@ -76,7 +81,15 @@ export default function PurchaseListsScreen({ navigation }) {
     <Screen footer={footer}>
       <QueryContent query={query}>{() => content}</QueryContent>
       {isPickerOpen && (
-        <VariantPicker onSelect={handleSelect} onClose={() => setIsPickerOpen(false)} />
+        <ProductPickerSheet onSelect={handleSelect} onClose={() => setIsPickerOpen(false)} />
+      )}
+      {gridProduct && (
+        <PurchaseGridSheet
+          product={gridProduct}
+          items={items.filter(({ productId }) => productId === gridProduct.id)}
+          onSave={saveItems}
+          onClose={() => setGridProduct(null)}
+        />
       )}
       {editedItem && (
         <PurchaseItemSheet
@@ -87,4 +100,10 @@ export default function PurchaseListsScreen({ navigation }) {
       )}
     </Screen>
   );
+}
+
+/** Sizes keep the product's own order, because S, M, L is not alphabetical. */
+function compareItems(a, b) {
+  const getIndex = (item) => item.product.variants.findIndex(({ id }) => id === item.id);
+  return a.product.name.localeCompare(b.product.name) || getIndex(a) - getIndex(b);
 }

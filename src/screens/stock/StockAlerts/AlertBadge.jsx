@@ -9,7 +9,7 @@ export default function AlertBadge() {
 }
 
 function AlertCount() {
-  const { restockProductIds, slowDaysByProductId } = useStockAlerts();
-  const count = restockProductIds.size + slowDaysByProductId.size;
+  const { restockByProductId, slowByProductId } = useStockAlerts();
+  const count = restockByProductId.size + slowByProductId.size;
   return count > 0 ? <Pill tone="warning" label={String(count)} /> : null;
 }

@@ -11,13 +11,12 @@ import Row from "../../../components/atoms/Row/Row";
 import Stack from "../../../components/atoms/Stack/Stack";
 import CardList from "../../../components/molecules/CardList/CardList";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
-import ListRow from "../../../components/molecules/ListRow/ListRow";
 import { MAX_LINES } from "../../../domain/limits";
 import { useAction } from "../../../hooks/useAction";
 import { useNotices } from "../../../hooks/useApp";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useIsOnline, useStoreSettings } from "../../../hooks/useRegister";
-import ProductThumbnail from "../../shared/ProductThumbnail";
+import VariantRow from "../parts/VariantRow";
 import { usePurchaseItems } from "../PurchaseLists/usePurchaseItems";
 import { useStyles } from "../styles";
 import RestockSheet from "./RestockSheet";
@@ -90,9 +89,9 @@ export default function RestockList({ alerts, salesWindowDays, listProps }) {
     </View>
   );
   const renderRow = (alert) => (
-    <ListRow
-      leading={<ProductThumbnail product={alert.product} />}
-      title={alert.name}
+    <VariantRow
+      product={alert.product}
+      variantId={alert.id}
       subtitle={
         alert.stockQty > 0
           ? t("alerts.left", { qty: formatStock(alert.product, alert.stockQty) })

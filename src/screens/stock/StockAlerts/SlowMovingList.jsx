@@ -9,12 +9,11 @@ import Pill from "../../../components/atoms/Pill/Pill";
 import Stack from "../../../components/atoms/Stack/Stack";
 import CardList from "../../../components/molecules/CardList/CardList";
 import EmptyState from "../../../components/molecules/EmptyState/EmptyState";
-import ListRow from "../../../components/molecules/ListRow/ListRow";
 import { sumAmounts } from "../../../domain/money";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useStoreSettings } from "../../../hooks/useRegister";
 import { useRouteNames } from "../../../hooks/useRouteNames";
-import ProductThumbnail from "../../shared/ProductThumbnail";
+import VariantRow from "../parts/VariantRow";
 import { useStyles } from "../styles";
 
 export default function SlowMovingList({ alerts, listProps }) {
@@ -62,10 +61,10 @@ export default function SlowMovingList({ alerts, listProps }) {
       </Card>
     </View>
   );
-  const renderRow = ({ id, name, product, stockQty, stockValue, idleDays }) => (
-    <ListRow
-      leading={<ProductThumbnail product={product} />}
-      title={name}
+  const renderRow = ({ id, product, stockQty, stockValue, idleDays }) => (
+    <VariantRow
+      product={product}
+      variantId={id}
       subtitle={formatStock(product, stockQty)}
       value={stockValue === null ? null : formatMoney(stockValue)}
       badge={<Pill tone="info" label={t("alerts.idleDays", { count: idleDays })} />}

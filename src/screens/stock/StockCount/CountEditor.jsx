@@ -8,14 +8,15 @@ import FooterBar from "../../../components/molecules/FooterBar/FooterBar";
 import SwipeToRemove from "../../../components/molecules/SwipeToRemove/SwipeToRemove";
 import { listActiveVariants } from "../../../domain/products";
 import { addQuantities } from "../../../domain/quantities";
-import { putCountLine } from "../../../domain/stock/counts";
+import { putCountLines } from "../../../domain/stock/counts";
 import { useNotices } from "../../../hooks/useApp";
 import { useConfirmedAction } from "../../../hooks/useConfirmedAction";
 import { useCollection } from "../../../hooks/useRegister";
+import QuantityGridSheet from "../../products/VariantGrid/QuantityGridSheet";
+import ProductPickerSheet from "../parts/ProductPickerSheet";
 import ReadableColumn from "../parts/ReadableColumn";
 import ScanBar from "../parts/ScanBar";
 import { useLineRemoval } from "../parts/useLineRemoval";
-import VariantPicker from "../parts/VariantPicker";
 import { attachProducts } from "../parts/variantText";
 import CountQuantitySheet from "./CountQuantitySheet";
 import CountReviewSheet from "./CountReviewSheet";
@@ -41,19 +42,28 @@ export default function CountEditor({ draft, changeDraft, clearDraft }) {
     clearDraft,
   );
 
+  function saveEntries(entries) {
+    changeDraft(({ lines }) => ({ lines: putCountLines(lines, entries, stockLevels) }));
+  }
+
   function countVariant(product, id, getQty) {
     changeDraft(({ lines }) => {
       const qty = getQty(findLine(lines, id)?.qty ?? 0);
-      const expectedQty = stockLevels.get(id)?.qty ?? 0;
-      return { lines: putCountLine(lines, { id, productId: product.id, qty, expectedQty }) };
+      return { lines: putCountLines(lines, [{ id, productId: product.id, qty }], stockLevels) };
     });
     closeSheet();
+  }
+
+  function openProduct(product) {
+    const variants = listActiveVariants(product);
+    if (variants.length === 1) openQuantity(product, variants[0].id);
+    else setSheet({ type: "grid", product });
   }
 
   function handleScan({ product, variant, unit, qty }) {
     const variants = variant ? [variant] : listActiveVariants(product);
     const scannedQty = qty ?? unit?.factor ?? (product.weighed ? null : 1);
-    if (variants.length !== 1) setSheet({ type: "picker", product });
+    if (variants.length !== 1) openProduct(product);
     else if (scannedQty === null) openQuantity(product, variants[0].id);
     else
       countVariant(product, variants[0].id, (countedQty) => addQuantities(countedQty, scannedQty));
@@ -108,9 +118,18 @@ export default function CountEditor({ draft, changeDraft, clearDraft }) {
         />
       </FooterBar>
       {sheet?.type === "picker" && (
-        <VariantPicker
-          initialProduct={sheet.product}
-          onSelect={openQuantity}
+        <ProductPickerSheet onSelect={openProduct} onClose={closeSheet} />
+      )}
+      {sheet?.type === "grid" && (
+        <QuantityGridSheet
+          title={sheet.product.name}
+          subtitle={t("counts.gridHint")}
+          variants={listActiveVariants(sheet.product)}
+          weighed={sheet.product.weighed}
+          getQty={({ id }) => findLine(draft.lines, id)?.qty ?? null}
+          onSave={(changes) =>
+            saveEntries(changes.map((change) => ({ ...change, productId: sheet.product.id })))
+          }
           onClose={closeSheet}
         />
       )}
@@ -125,7 +144,12 @@ export default function CountEditor({ draft, changeDraft, clearDraft }) {
         />
       )}
       {sheet?.type === "review" && (
-        <CountReviewSheet items={items} onConfirm={clearDraft} onClose={closeSheet} />
+        <CountReviewSheet
+          items={items}
+          onAddEntries={saveEntries}
+          onConfirm={clearDraft}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

@@ -7,7 +7,7 @@ import { useAppForm } from "../../../hooks/useAppForm";
 import { useFormatters } from "../../../hooks/useFormatters";
 import FormSheet from "../../shared/FormSheet";
 import QuantityField from "../parts/QuantityField";
-import { describeVariant } from "../parts/variantText";
+import { findVariantLabel } from "../parts/variantText";
 
 /** `qty` is undefined for a variant that is not in the count yet. */
 export default function CountQuantitySheet({ product, variantId, qty, onSave, onRemove, onClose }) {
@@ -21,7 +21,8 @@ export default function CountQuantitySheet({ product, variantId, qty, onSave, on
   return (
     <FormSheet
       form={form}
-      title={describeVariant(product, variantId)}
+      title={product.name}
+      subtitle={findVariantLabel(product, variantId)}
       submitLabel={t("common.save")}
       onClose={onClose}
     >

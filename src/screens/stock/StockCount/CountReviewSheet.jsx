@@ -8,7 +8,11 @@ import Banner from "../../../components/molecules/Banner/Banner";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
 import SummaryRow from "../../../components/molecules/SummaryRow/SummaryRow";
 import { multiplyAmount, sumAmounts } from "../../../domain/money";
-import { buildCountPayload, getCountDifference } from "../../../domain/stock/counts";
+import {
+  buildCountPayload,
+  getCountDifference,
+  listSkippedVariants,
+} from "../../../domain/stock/counts";
 import { useAction } from "../../../hooks/useAction";
 import { useNotices } from "../../../hooks/useApp";
 import { useFormatters } from "../../../hooks/useFormatters";
@@ -18,7 +22,7 @@ import { useUnitCosts } from "../parts/useUnitCosts";
 import CountRow from "./CountRow";
 
 /** Lists a count's differences with their value at cost, and confirms the count. */
-export default function CountReviewSheet({ items, onConfirm, onClose }) {
+export default function CountReviewSheet({ items, onAddEntries, onConfirm, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const register = useRegister();
@@ -27,6 +31,7 @@ export default function CountReviewSheet({ items, onConfirm, onClose }) {
   const { formatMoney, formatQuantity } = useFormatters();
   const stockLevels = useCollection("stockLevels");
   const differingItems = items.filter((item) => getCountDifference(item, stockLevels));
+  const skippedVariants = listSkippedVariants(items, useCollection("products"), stockLevels);
   const costs = useUnitCosts(differingItems);
 
   function getValue(item) {
@@ -62,6 +67,15 @@ export default function CountReviewSheet({ items, onConfirm, onClose }) {
       footer={footer}
       onClose={onClose}
     >
+      {skippedVariants.length > 0 && (
+        <Banner
+          message={t("counts.skipped", { count: skippedVariants.length })}
+          action={{
+            label: t("counts.countAsZero"),
+            onPress: () => onAddEntries(skippedVariants.map((entry) => ({ ...entry, qty: 0 }))),
+          }}
+        />
+      )}
       {values.includes(null) && (
         <Banner tone="info" message={t(isOnline ? "counts.costUnknown" : "counts.costOffline")} />
       )}

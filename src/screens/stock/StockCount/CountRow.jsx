@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import Pill from "../../../components/atoms/Pill/Pill";
-import ListRow from "../../../components/molecules/ListRow/ListRow";
 import { getCountDifference } from "../../../domain/stock/counts";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useCollection } from "../../../hooks/useRegister";
-import ProductThumbnail from "../../shared/ProductThumbnail";
+import VariantRow from "../parts/VariantRow";
 
 /** One counted variant. Further props override those of its ListRow. */
 export default function CountRow({ item, ...props }) {
@@ -14,9 +13,9 @@ export default function CountRow({ item, ...props }) {
   const difference = getCountDifference(item, useCollection("stockLevels"));
   const formatQty = (qty) => formatQuantity(qty, item.product.mainUnit);
   return (
-    <ListRow
-      leading={<ProductThumbnail product={item.product} />}
-      title={item.name}
+    <VariantRow
+      product={item.product}
+      variantId={item.id}
       subtitle={difference !== null && t("counts.expected", { qty: formatQty(item.expectedQty) })}
       value={formatQty(item.qty)}
       badge={<DifferencePill difference={difference} />}

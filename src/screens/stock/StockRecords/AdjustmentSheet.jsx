@@ -6,14 +6,15 @@ import Row from "../../../components/atoms/Row/Row";
 import FormField from "../../../components/molecules/FormField/FormField";
 import SelectField from "../../../components/molecules/SelectField/SelectField";
 import { createQuantityField, createTextField } from "../../../domain/formFields";
+import { hasSizedGoods } from "../../../domain/variantMatrix";
 import { useNotices } from "../../../hooks/useApp";
 import { useAppForm } from "../../../hooks/useAppForm";
-import { useRegister } from "../../../hooks/useRegister";
+import { useRegister, useStoreSettings } from "../../../hooks/useRegister";
 import { enqueueOperation } from "../../../state/operations";
 import FormSheet from "../../shared/FormSheet";
 import StockPill from "../../shared/StockPill";
 import QuantityField from "../parts/QuantityField";
-import { describeVariant } from "../parts/variantText";
+import { findVariantLabel } from "../parts/variantText";
 
 // Only "found" adds stock.
 const REASONS = ["expired", "damaged", "lost", "ownUse", "supplierReturn", "found"];
@@ -22,12 +23,13 @@ export default function AdjustmentSheet({ product, variantId, onClose }) {
   const { t } = useTranslation();
   const register = useRegister();
   const { showToast } = useNotices();
+  const defaultReason = hasSizedGoods(useStoreSettings().category) ? "damaged" : "expired";
   const form = useAppForm({
     schema: object({
       qty: createQuantityField({ weighed: product.weighed }),
       note: createTextField({ isRequired: false }),
     }),
-    defaultValues: { reason: REASONS[0], qty: "", note: "" },
+    defaultValues: { reason: defaultReason, qty: product.weighed ? "" : "1", note: "" },
     async onSubmit(values) {
       const qty = values.reason === "found" ? values.qty : -values.qty;
       await enqueueOperation(register, "stock.adjust", { ...values, variantId, qty });
@@ -40,7 +42,8 @@ export default function AdjustmentSheet({ product, variantId, onClose }) {
   return (
     <FormSheet
       form={form}
-      title={describeVariant(product, variantId)}
+      title={product.name}
+      subtitle={findVariantLabel(product, variantId)}
       submitLabel={t("common.save")}
       onClose={onClose}
     >

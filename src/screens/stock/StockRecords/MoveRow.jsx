@@ -5,6 +5,7 @@ import ListRow from "../../../components/molecules/ListRow/ListRow";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useRecord } from "../../../hooks/useRegister";
 import { useRouteNames } from "../../../hooks/useRouteNames";
+import { findVariantLabel } from "../parts/variantText";
 
 const COUNT_APPEARANCE = { icon: "clipboard-outline", tone: "info" };
 const WASTE_APPEARANCE = { icon: "trash-outline", tone: "error" };
@@ -32,6 +33,7 @@ export default function MoveRow({ move, isNameShown }) {
   const kind = move.adjustmentReason ?? move.reason;
   const reason = t(`records.reasons.${kind}`);
   const details = [isNameShown && reason, formatTime(move.occurredAt), staffMember?.name];
+  const variantLabel = isNameShown && findVariantLabel(move.product, move.variantId);
   const remark =
     move.countedQty === null
       ? move.note
@@ -39,8 +41,10 @@ export default function MoveRow({ move, isNameShown }) {
   return (
     <ListRow
       {...(APPEARANCES[kind] ?? WASTE_APPEARANCE)}
-      title={isNameShown ? move.name : reason}
-      subtitle={[details.filter(Boolean).join(" · "), remark].filter(Boolean).join("\n")}
+      title={isNameShown ? move.product.name : reason}
+      subtitle={[variantLabel, details.filter(Boolean).join(" · "), remark]
+        .filter(Boolean)
+        .join("\n")}
       value={`${move.qty > 0 ? "+" : ""}${formatQuantity(move.qty, move.product.mainUnit)}`}
       valueColor={move.qty > 0 ? "success" : "text"}
       onPress={

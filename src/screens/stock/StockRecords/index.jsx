@@ -11,13 +11,13 @@ import Toolbar from "../../../components/molecules/Toolbar/Toolbar";
 import { useServices } from "../../../hooks/useApp";
 import { usePagedQuery } from "../../../hooks/usePagedQuery";
 import { useCollection } from "../../../hooks/useRegister";
-import ProductRow from "../../shared/ProductRow";
 import Screen from "../../shared/Screen";
 import StockPill from "../../shared/StockPill";
 import DayList from "../parts/DayList";
 import ReadableColumn from "../parts/ReadableColumn";
 import VariantPicker from "../parts/VariantPicker";
-import { attachProducts, describeVariant } from "../parts/variantText";
+import VariantRow from "../parts/VariantRow";
+import { attachProducts } from "../parts/variantText";
 import AdjustmentSheet from "./AdjustmentSheet";
 import MoveRow from "./MoveRow";
 
@@ -76,10 +76,9 @@ export default function StockRecordsScreen({ navigation, route }) {
         <Toolbar>
           {product && (
             <Card isList>
-              <ProductRow
+              <VariantRow
                 product={product}
-                title={describeVariant(product, variantId)}
-                value={null}
+                variantId={variantId}
                 badge={<StockPill product={product} variant={{ id: variantId }} />}
               />
             </Card>

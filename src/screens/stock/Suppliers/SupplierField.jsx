@@ -9,7 +9,7 @@ import { useSuppliers } from "./useSuppliers";
 const NO_SUPPLIER = "none";
 const NEW_SUPPLIER = "new";
 
-/** Picks a supplier's id, or null, and can add a supplier on the way. */
+/** Picks a supplier's id, or null, and can create a supplier. */
 export default function SupplierField({ value, onChange, ...props }) {
   const { t } = useTranslation();
   const suppliers = useSuppliers();

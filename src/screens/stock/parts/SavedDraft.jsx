@@ -1,11 +1,11 @@
-import { useCallback, useState } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { useStore as useZustandStore } from "zustand";
 
 import ErrorState from "../../../components/molecules/ErrorState/ErrorState";
 import SkeletonList from "../../../components/molecules/SkeletonList/SkeletonList";
 import { useNotices } from "../../../hooks/useApp";
 import { useRegister } from "../../../hooks/useRegister";
-import { useResource } from "../../../hooks/useResource";
 import { loadStockDrafts, putStockDraft } from "../../../state/stockDrafts";
 
 /**
@@ -14,9 +14,12 @@ import { loadStockDrafts, putStockDraft } from "../../../state/stockDrafts";
  */
 export default function SavedDraft(props) {
   const register = useRegister();
-  const loadDrafts = useCallback(() => loadStockDrafts(register), [register]);
-  const { value: drafts, error, retry } = useResource(loadDrafts);
-  if (error) return <ErrorState error={error} onRetry={retry} />;
+  const {
+    data: drafts,
+    error,
+    refetch,
+  } = useQuery({ queryKey: ["stockDrafts"], queryFn: () => loadStockDrafts(register), gcTime: 0 });
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
   return drafts ? (
     <LoadedDraft key={props.draftKey} drafts={drafts} {...props} />
   ) : (

@@ -4,9 +4,9 @@ import { listActiveVariants } from "../../../domain/products";
 import VariantSheet from "../../shared/VariantSheet";
 import ProductPickerSheet from "./ProductPickerSheet";
 
-/** Asks for a product, unless given one, and then for its variant if it has several. */
-export default function VariantPicker({ initialProduct = null, onSelect, onClose }) {
-  const [product, setProduct] = useState(initialProduct);
+/** Asks for a product, and then for its variant if it has several. */
+export default function VariantPicker({ onSelect, onClose }) {
+  const [product, setProduct] = useState(null);
 
   function handleProduct(selectedProduct) {
     const variants = listActiveVariants(selectedProduct);
