@@ -124,7 +124,6 @@ test("a declined code keeps the balance already taken, and a lost reply charges 
   await page.getByRole("radio", { name: "Scan code" }).click();
   await scanCode(page, PAYMENT_CODES.declined);
   await expect(page.getByRole("alert")).toHaveText(/didn't go through/);
-  await page.getByRole("radio", { name: "Scan code" }).click();
   await scanCode(page, PAYMENT_CODES.replyLost);
 
   await expect(getButton(page, "New sale")).toBeVisible();
@@ -158,4 +157,21 @@ test("an exchange with added tax and cash rounding takes only the difference", a
 
   const [{ cashTotals }] = await store.pullRecords("shifts");
   expect(cashTotals.sale + cashTotals.refund).toBe(2140);
+});
+
+test("the whole keypad shows at 360 × 640 with a member's points and the offline banner", async ({
+  page,
+  store,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openCartWithMember(page, store, 5740);
+  await payInCash(page);
+  await scanCode(page, BARCODE);
+  for (const name of ["Add member", /^Mei Lin/]) await pressButton(page, name);
+  await page.context().setOffline(true);
+
+  await pressButton(page, /^Pay /);
+
+  await expect(page.getByRole("switch", { name: "Points need internet" })).toBeInViewport();
+  await expect(getButton(page, "00")).toBeInViewport({ ratio: 1 });
 });

@@ -1,7 +1,7 @@
-import { getField, getText, pressButton } from "../support/actions";
+import { enterSignInCode, getField, getText, pressButton } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
 import { expect, test } from "../support/fixtures";
-import { generatePhone, readSignInCode } from "../support/storeClient";
+import { createStore, generatePhone, readSignInCode } from "../support/storeClient";
 
 test("sign-in and store creation", async ({ page }) => {
   const phone = generatePhone();
@@ -30,4 +30,14 @@ test("sign-in and store creation", async ({ page }) => {
   await captureScreen(page, "auth/create-store-invalid");
   await pressButton(page, "What do you sell?");
   await captureScreen(page, "auth/niches");
+});
+
+test("a phone with a store and an invitation", async ({ page, store }) => {
+  const { phone } = await createStore({
+    name: "Lakeside Mini-Market and Off-Licence, Station Road",
+  });
+  await store.api.staff.inviteStaffMember({ name: "Sam", phone, role: "cashier" });
+  await enterSignInCode(page, phone);
+  await expect(getText(page, "Which shop?")).toBeVisible();
+  await captureScreen(page, "auth/store-choices");
 });

@@ -24,6 +24,10 @@ async function addByName(page, name) {
 test("a sale in the demo store", async ({ page }) => {
   await signIn(page, DEMO_PHONES.owner);
   await captureScreen(page, "checkout/empty");
+  await page.getByRole("searchbox").fill("co");
+  await captureScreen(page, "checkout/search");
+  await page.getByRole("searchbox").fill(SAMPLE_BARCODES.unknown);
+  await captureScreen(page, "checkout/no-match");
   for (let count = 0; count < 3; count += 1) await addByName(page, "Greek yogurt");
   await addByName(page, "Cherries");
   await getField(page, "Weight").fill("0.750");
@@ -57,9 +61,13 @@ test("a sale in the demo store", async ({ page }) => {
   await pressButton(page, /^Take /);
   await page.getByRole("radio", { name: "Scan code" }).click();
   await captureScreen(page, "payment/split");
+  await getField(page, "Amount").fill("999");
+  await captureScreen(page, "payment/invalid");
+  await page.getByRole("radio", { name: "Scan code" }).click();
   await scanCode(page, PAYMENT_CODES.pendingForever);
   await captureScreen(page, "payment/pending");
   await pressButton(page, "Cancel this payment");
+  await page.getByRole("radio", { name: "Cash" }).click();
   await pressButton(page, "$20");
   await pressButton(page, "Complete sale");
   await captureScreen(page, "payment/complete");
@@ -79,16 +87,27 @@ test("a sale in the demo store", async ({ page }) => {
   await captureScreen(page, "navigation/drawer");
 });
 
+test("a first product from the camera", async ({ page, store }) => {
+  await signIn(page, store.phone);
+  await captureScreen(page, "checkout/first-product");
+  await pressButton(page, "Start scanning");
+  await getButton(page, "Pay $1.00").waitFor();
+  await captureScreen(page, "checkout/camera");
+});
+
 test("an empty store that goes offline", async ({ page, store }) => {
   await signIn(page, store.phone);
   await openTab(page, "Sales");
   await captureScreen(page, "sales/empty");
+  await page.getByRole("searchbox").fill("999");
+  await captureScreen(page, "sales/no-match");
   await openTab(page, "Checkout");
-  await pressButton(page, "Scan with the camera");
-  await getButton(page, "Pay $1.00").waitFor();
-  await captureScreen(page, "checkout/camera");
-  await pressButton(page, "Close the camera");
+  await getButton(page, "Start scanning").waitFor();
+  await scanCode(page, SAMPLE_BARCODES.catalog);
   await pressButton(page, "Hold");
+  await pressButton(page, "Custom amount");
+  await captureScreen(page, "checkout/custom-amount");
+  await pressButton(page, "Close");
 
   await page.context().setOffline(true);
   await scanCode(page, SAMPLE_BARCODES.unknown);
@@ -100,6 +119,9 @@ test("an empty store that goes offline", async ({ page, store }) => {
   await pressButton(page, "Save and add to cart");
   await scanCode(page, "6901234567891");
   await captureScreen(page, "checkout/long-name-and-error");
+  await pressButton(page, /^Pay /);
+  await captureScreen(page, "payment/offline");
+  await pressButton(page, "Back");
   await pressButton(page, "Held 1");
   await pressButton(page, "Discard this held cart");
   await captureScreen(page, "checkout/discard-held", PHONE_ONLY);
@@ -109,4 +131,23 @@ test("an empty store that goes offline", async ({ page, store }) => {
   await openDrawerEntry(page, "Settings");
   await pressButton(page, /^Sync/);
   await captureScreen(page, "sync/waiting");
+});
+
+test("a cashier's discount above the limit", async ({ page }) => {
+  await signIn(page, DEMO_PHONES.cashier);
+  await scanCode(page, SAMPLE_BARCODES.box);
+  await pressButton(page, "Discount");
+  await getField(page, "Percent off").fill("50");
+  for (const name of ["Apply discount", /^Pay /]) await pressButton(page, name);
+  await captureScreen(page, "checkout/approval", PHONE_ONLY);
+});
+
+test("sales that load slowly or fail to load", async ({ page, store }) => {
+  const olderSales = /\/sales\?/;
+  await signIn(page, store.phone);
+  const pendingRoute = new Promise((resolve) => page.route(olderSales, resolve));
+  await openTab(page, "Sales");
+  await captureScreen(page, "sales/loading");
+  await (await pendingRoute).abort();
+  await captureScreen(page, "sales/error");
 });

@@ -18,6 +18,8 @@ test("members", async ({ page }) => {
   await pressButton(page, "Save member");
   await captureScreen(page, "members/form-invalid");
   await pressButton(page, "Close");
+  await page.getByRole("searchbox").fill("Nobody");
+  await captureScreen(page, "members/no-match");
   await page.getByRole("searchbox").fill("0110");
   await pressButton(page, /^Mei Lin/);
   await captureScreen(page, "members/detail");
@@ -29,6 +31,9 @@ test("members", async ({ page }) => {
   await pressButton(page, "Done");
   await page.getByRole("radio", { name: "Balance" }).click();
   await captureScreen(page, "members/ledger");
+  await pressButton(page, "Pay out the balance");
+  await captureScreen(page, "members/pay-out");
+  await pressButton(page, "Cancel");
   await page.context().setOffline(true);
   await page.getByRole("radio", { name: "Points" }).click();
   await captureScreen(page, "members/offline");
@@ -73,6 +78,14 @@ test("empty members and promotions", async ({ page, store }) => {
   await signIn(page, store.phone);
   await openTab(page, "Members");
   await captureScreen(page, "members/empty");
+  await pressButton(page, "Add the first member");
+  await getField(page, "Name").fill("Maria Fernanda Gonzalez-Whitfield de la Cruz");
+  await getField(page, "Phone number").fill("415 555 0123");
+  await pressButton(page, "Save member");
+  await captureScreen(page, "members/long-name");
+  await pressButton(page, "Delete member");
+  await captureScreen(page, "members/delete");
+  await pressButton(page, "Delete for good");
   await openDrawerEntry(page, "Promotions");
   await captureScreen(page, "promotions/empty");
 });

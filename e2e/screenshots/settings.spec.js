@@ -1,4 +1,6 @@
-import { DEMO_PHONES } from "../../dev/demoAccounts";
+import { randomUUID } from "node:crypto";
+
+import { DEMO_PHONES, SAMPLE_BARCODES } from "../../dev/demoAccounts";
 import { getButton, pressButton, signIn } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
@@ -23,4 +25,24 @@ test("settings and staff", async ({ page }) => {
     await pressButton(page, buttonName);
     await captureScreen(page, `settings/${path}-sheet`);
   }
+});
+
+test("sync, and the owner's screens while offline", async ({ page, store }) => {
+  await signIn(page, store.phone);
+  await pressButton(page, "Synced");
+  await captureScreen(page, "sync/clear");
+  const barcode = SAMPLE_BARCODES.unknown;
+  const unitConversions = [{ id: randomUUID(), secondaryUnit: "box", factor: 6, barcode }];
+  await store.createProduct({ name: "Green tea", price: 250, barcode });
+  await store.createProduct({ name: "Black tea", price: 250, unitConversions });
+  await getButton(page, "Mark as dealt with").waitFor();
+  await captureScreen(page, "sync/needs-attention");
+
+  await page.goto("store-data");
+  await pressButton(page, "Delete account and shop");
+  await captureScreen(page, "settings/delete-store");
+  await page.goto("staff");
+  await getButton(page, /^Owner/).waitFor();
+  await page.context().setOffline(true);
+  await captureScreen(page, "settings/staff-offline");
 });

@@ -11,7 +11,7 @@ const MAX_DELAY_MS = 60_000;
 export function usePromotionClock() {
   const { engine } = useRegister();
   const promotions = useCollection("promotions");
-  const [tickCount, tick] = useReducer((count) => count + 1, 0);
+  const [tickCount, refreshTime] = useReducer((count) => count + 1, 0);
   const clock = useMemo(
     () => ({ promotions, now: engine.getTime(), tickCount }),
     [engine, promotions, tickCount],
@@ -19,8 +19,8 @@ export function usePromotionClock() {
 
   useEffect(() => {
     const nextChange = getNextPromotionChange([...clock.promotions.values()], clock.now);
-    const timer = setTimeout(tick, Math.min(nextChange - clock.now, MAX_DELAY_MS));
-    const subscription = AppState.addEventListener("change", tick);
+    const timer = setTimeout(refreshTime, Math.min(nextChange - clock.now, MAX_DELAY_MS));
+    const subscription = AppState.addEventListener("change", refreshTime);
     return () => {
       clearTimeout(timer);
       subscription.remove();

@@ -12,8 +12,8 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes, typogra
     backgroundColor: colors.card,
   },
   wideSheet: { width: sizes.dialogWidth, marginBottom: spacing.xl, borderRadius: radius.sheet },
-  content: { gap: spacing.lg, padding: spacing.xl },
-  footer: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
+  content: { gap: spacing.lg, padding: spacing.xl, paddingBottom: spacing.md },
+  footer: { padding: spacing.xl, paddingTop: spacing.md },
   codeInput: {
     fontSize: typography.figure.fontSize,
     letterSpacing: spacing.sm,

@@ -11,8 +11,9 @@ import NoMatchState from "../../components/molecules/NoMatchState/NoMatchState";
 import SearchField from "../../components/molecules/SearchField/SearchField";
 import Toolbar from "../../components/molecules/Toolbar/Toolbar";
 import { getBirthdayInYear, searchMembers } from "../../domain/members";
+import { useAction } from "../../hooks/useAction";
 import { useFormatters } from "../../hooks/useFormatters";
-import { useCollection } from "../../hooks/useRegister";
+import { useCollection, useRegister } from "../../hooks/useRegister";
 import { useToday } from "../../hooks/useToday";
 import MemberFormSheet from "./MemberFormSheet";
 import MemberRow from "./MemberRow";
@@ -31,6 +32,7 @@ export default function MemberBrowser({ selectedId, hasFilters = false, autoFocu
   const { formatDay } = useFormatters();
   const today = useToday();
   const members = useCollection("members");
+  const [handleRefresh, isRefreshing] = useAction(useRegister().engine.requestSync);
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState("all");
   const [isAdding, setIsAdding] = useState(false);
@@ -91,7 +93,14 @@ export default function MemberBrowser({ selectedId, hasFilters = false, autoFocu
           action={query.trim() !== "" && { ...addAction, label: t("members.addAsNew") }}
         />
       )}
-      {matches.length > 0 && <CardList items={matches} renderRow={renderMember} />}
+      {matches.length > 0 && (
+        <CardList
+          items={matches}
+          renderRow={renderMember}
+          refreshing={isRefreshing}
+          onRefresh={handleRefresh}
+        />
+      )}
       {isAdding && (
         <MemberFormSheet searchText={query} onSaved={onSelect} onClose={() => setIsAdding(false)} />
       )}

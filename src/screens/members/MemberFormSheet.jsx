@@ -26,10 +26,12 @@ export default function MemberFormSheet({ member, searchText = "", onSaved, onCl
   function validatePhone(text, { createError }) {
     const phone = normalizePhone(text, country);
     if (!phone) return createError({ message: "validation.phone" });
-    const holder = [...members.values()].find(
+    const duplicate = [...members.values()].find(
       (other) => other.phone === phone && other.id !== member?.id,
     );
-    return !holder || createError({ message: { key: "members.phoneInUse", name: holder.name } });
+    return (
+      !duplicate || createError({ message: { key: "members.phoneInUse", name: duplicate.name } })
+    );
   }
 
   const form = useAppForm({

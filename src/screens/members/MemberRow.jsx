@@ -14,12 +14,12 @@ function MemberRow({ member, hasPhone = false, onPress, ...props }) {
   const { country } = useStoreSettings();
   const { formatMoney, formatNumber } = useFormatters();
   const points = t("members.points", { count: member.points, points: formatNumber(member.points) });
-  const holdings = member.balance === 0 ? points : `${points} · ${formatMoney(member.balance)}`;
+  const ledgerText = member.balance === 0 ? points : `${points} · ${formatMoney(member.balance)}`;
   return (
     <ListRow
       leading={<Avatar name={member.name} />}
       title={member.name}
-      subtitle={hasPhone ? `${formatPhone(member.phone, country)}\n${holdings}` : holdings}
+      subtitle={hasPhone ? `${formatPhone(member.phone, country)}\n${ledgerText}` : ledgerText}
       badge={<LevelPill member={member} />}
       onPress={() => onPress(member.id)}
       {...props}

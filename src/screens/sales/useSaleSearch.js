@@ -25,7 +25,7 @@ export function useSaleSearch(filters) {
   const localSales = useCollection("sales");
 
   const localMatches = useMemo(
-    () => filterSales([...localSales.values()], filters, findSearchHits(register, filters.search)),
+    () => filterSales([...localSales.values()], filters, findMatchingIds(register, filters.search)),
     [localSales, filters, register],
   );
   const historyStart = useHistoryStart();
@@ -52,7 +52,7 @@ function useHistoryStart() {
   return getStoreInstant(shiftDay(useToday(), 1 - HISTORY_DAYS), timeZone);
 }
 
-function findSearchHits(register, search) {
+function findMatchingIds(register, search) {
   if (!search) return new Set();
   const members = searchMembers(register.getRecords().members, search);
   const product = register.findByBarcode(search)?.product;

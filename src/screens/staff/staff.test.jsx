@@ -64,6 +64,12 @@ test("switches to the owner's screens by PIN while offline", async () => {
   expect(screen.getByRole("button", { name: "Promotions" })).toBeOnTheScreen();
 });
 
+test("names the current staff member in the header of a shared device", async () => {
+  await renderSharedDevice();
+
+  expect(screen.getByText("Sam Patel · Corner Shop")).toBeOnTheScreen();
+});
+
 describe("the staff screen", () => {
   const owner = { id: "owner", name: "Alex", role: "owner", active: true, phone: "+12025550101" };
   const getTeam = async () => ({ staffMembers: [owner], invitations: [], registers: [] });

@@ -11,7 +11,7 @@ export default function Pill({ label, icon, tone = "brand" }) {
   return (
     <Row gap="xs" style={[styles.pill, backgrounds[`${tone}Tint`]]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <AppText variant="micro" color={tone} numberOfLines={1}>
+      <AppText variant="micro" color={tone} numberOfLines={2}>
         {label}
       </AppText>
     </Row>

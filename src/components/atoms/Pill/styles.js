@@ -6,6 +6,6 @@ export const useStyles = createStyles(({ spacing, radius }) => ({
     maxWidth: "100%",
     minHeight: 22,
     paddingHorizontal: spacing.sm,
-    borderRadius: radius.pill,
+    borderRadius: radius.control,
   },
 }));

@@ -6,18 +6,18 @@ import { useStyles } from "./styles";
 
 const REFOCUS_INTERVAL_MS = 300;
 
-/** Receives a keyboard scanner through an invisible input that takes the focus when it is free. */
+/** Receives a keyboard scanner through an invisible input that is focused while no other input is. */
 export default function ScannerInput({ onScan }) {
   const styles = useStyles();
   const inputRef = useRef(null);
   const [buffer] = useState(createScanBuffer);
 
   useEffect(() => {
-    function claimFocus() {
+    function acquireFocus() {
       if (!TextInput.State.currentlyFocusedInput()) inputRef.current?.focus();
     }
-    claimFocus();
-    const timer = setInterval(claimFocus, REFOCUS_INTERVAL_MS);
+    acquireFocus();
+    const timer = setInterval(acquireFocus, REFOCUS_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 

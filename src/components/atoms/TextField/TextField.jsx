@@ -13,7 +13,7 @@ import Icon from "../Icon/Icon";
  * @param {string} [props.prefix] Text before the value, such as a currency symbol.
  * @param {string} [props.suffix] Text after the value, such as a unit.
  * @param {import("react").ReactNode} [props.trailing] A control inside the box.
- * @param {"warning"} [props.tone] Highlights a value that needs a look.
+ * @param {"warning"} [props.tone] Highlights a value that the user should check.
  */
 export default function TextField({
   label,

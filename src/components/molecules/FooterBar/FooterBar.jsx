@@ -4,7 +4,7 @@ import { useLayout } from "../../../theme";
 import Stack from "../../atoms/Stack/Stack";
 import { useStyles } from "./styles";
 
-/** Holds a screen's primary action at the thumb. Above the tab bar it needs no bottom inset. */
+/** Holds a screen's primary action at the bottom edge. Above the tab bar it needs no inset. */
 export default function FooterBar({ isAboveTabBar = false, children }) {
   const { isShort } = useLayout();
   const styles = useStyles();

@@ -20,7 +20,13 @@ export default function Header({ title, subtitle, navigationAction, children }) 
       >
         <IconButton {...navigationAction} color="onGradient" size={26} />
         <Stack isFlexible gap="none">
-          <AppText variant="title" color="onGradient" role="heading" numberOfLines={1}>
+          <AppText
+            variant="title"
+            color="onGradient"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+          >
             {title}
           </AppText>
           <AppText variant="caption" color="onGradient" numberOfLines={1}>

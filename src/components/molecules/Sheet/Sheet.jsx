@@ -59,7 +59,10 @@ export default function Sheet({ title, subtitle, footer, isTall = false, onClose
               {isTall ? (
                 <View style={styles.tallBody}>{children}</View>
               ) : (
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                <ScrollView
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={[styles.body, footer && styles.bodyAboveFooter]}
+                >
                   {children}
                 </ScrollView>
               )}

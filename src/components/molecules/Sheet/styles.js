@@ -36,5 +36,6 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes, shadows
   },
   body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   tallBody: { flex: 1 },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  bodyAboveFooter: { paddingBottom: spacing.sm },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 }));

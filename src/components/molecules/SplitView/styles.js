@@ -5,7 +5,7 @@ export const useStyles = createStyles(({ colors, sizes }) => ({
   main: { flex: 1 },
   pane: {
     width: sizes.paneWidth,
-    maxWidth: "54%",
+    maxWidth: "50%",
     borderLeftWidth: 1,
     borderLeftColor: colors.border,
   },

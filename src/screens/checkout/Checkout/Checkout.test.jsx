@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
+import { BackHandler, Platform } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import {
@@ -324,3 +325,16 @@ test("hides a toast on time when a sheet opens meanwhile", async () => {
 
   expect(screen.queryByText(/isn't a valid barcode/)).toBeNull();
 });
+
+if (Platform.OS === "android") {
+  test("returns from the tiles to the cart on the back button", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    await renderCart();
+    await pressButton("Browse products");
+    const [, pressBack] = addListener.mock.lastCall;
+
+    await act(async () => pressBack());
+
+    expect(screen.getByRole("button", { name: "One more: Tea" })).toBeOnTheScreen();
+  });
+}

@@ -10,6 +10,7 @@ import CameraScanner from "../../../components/molecules/CameraScanner/CameraSca
 import { useIsCovered } from "../../../components/molecules/Sheet/SheetStack";
 import SplitView from "../../../components/molecules/SplitView/SplitView";
 import Toolbar from "../../../components/molecules/Toolbar/Toolbar";
+import { useAndroidBack } from "../../../hooks/useAndroidBack";
 import { useCartScanner } from "../../../hooks/useCartScanner";
 import { useRegisterAction } from "../../../hooks/useRegisterAction";
 import { addPrompt, addSelection } from "../../../state/scanning";
@@ -36,6 +37,13 @@ export default function CheckoutScreen() {
   const fieldRef = useRef(null);
   const openCamera = useCallback(() => setIsCameraOpen(true), []);
   useWakeLock();
+  useAndroidBack(isCameraOpen || areTilesOpen || query !== "", showCart);
+
+  function showCart() {
+    closeSearch();
+    setIsCameraOpen(false);
+    setAreTilesOpen(false);
+  }
 
   function closeSearch() {
     fieldRef.current.clearText();

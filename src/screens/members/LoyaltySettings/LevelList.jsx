@@ -19,6 +19,14 @@ export default function LevelList() {
   return (
     <Section title={t("loyalty.levels")}>
       <Card isList>
+        {levels.length === 0 && (
+          <ListRow
+            icon="star-outline"
+            tone="warning"
+            title={t("loyalty.noLevels")}
+            subtitle={t("loyalty.levelsHint")}
+          />
+        )}
         {levels.map((level) => (
           <ListRow
             key={level.id}

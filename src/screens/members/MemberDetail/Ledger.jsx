@@ -29,14 +29,14 @@ export default function Ledger({ name, memberId }) {
 
   function renderTxn(txn) {
     const change = isBalance ? txn.amount : txn.points;
-    const size = (isBalance ? formatMoney : formatNumber)(Math.abs(change));
+    const magnitude = (isBalance ? formatMoney : formatNumber)(Math.abs(change));
     const isReversible = isOwner && txn.kind === "topup" && !reversedIds.includes(txn.refId);
     return (
       <ListRow
         key={txn.id}
         title={t(`members.txnKinds.${txn.kind}`)}
         subtitle={formatDateTime(txn.occurredAt)}
-        value={`${change < 0 ? "−" : "+"}${size}`}
+        value={`${change < 0 ? "−" : "+"}${magnitude}`}
         valueColor={change > 0 ? "success" : "text"}
         trailing={isReversible && <ReverseButton txn={txn} />}
       />

@@ -38,7 +38,6 @@ export default function FilterSheet({ choices, onChange, onClose }) {
       {Object.entries(optionsByName).map(([name, options]) => (
         <FieldFrame key={name} label={t(`sales.filterLabels.${name}`)}>
           <ChipRow
-            isWrapping
             {...getChoiceProps(name)}
             options={[{ value: "", label: t("common.all") }, ...options]}
           />

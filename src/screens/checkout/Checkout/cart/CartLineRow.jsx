@@ -44,7 +44,7 @@ function CartLineRow({
   return (
     <SwipeToRemove onRemove={() => onRemove(line)}>
       <Stack gap="xs" style={[styles.line, isLatest && styles.latestLine]}>
-        <Row>
+        <Row isWrapping justify="flex-end">
           <Touchable style={styles.lineDetails} onPress={handleEdit}>
             <AppText variant="strong" numberOfLines={2}>
               {line.name}

@@ -7,6 +7,8 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
   latestLine: { backgroundColor: colors.brandTint },
   lineDetails: {
     flex: 1,
+    // A long amount wraps below the row instead of narrowing the name further.
+    minWidth: 104,
     minHeight: sizes.touchTarget,
     alignItems: "flex-start",
     justifyContent: "center",

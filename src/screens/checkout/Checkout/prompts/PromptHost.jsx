@@ -7,7 +7,7 @@ import PriceSheet from "./PriceSheet";
 import QuickAddSheet from "./QuickAddSheet";
 import WeighSheet from "./WeighSheet";
 
-/** Shows the oldest question that a scan or a tap has raised. */
+/** Shows the sheet of the oldest queued prompt. */
 export default function PromptHost() {
   const prompt = useScanState((scans) => scans.prompts[0]);
   const sellSelection = useRegisterAction(addSelection);
