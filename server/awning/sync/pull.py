@@ -14,6 +14,8 @@ from awning.stores.context import Actor
 from awning.stores.service import record_sync_time
 
 PAGE_SIZE = 5000
+# Counting every remaining row for every page would make a download quadratic.
+MAX_REMAINING_COUNT = 100_000
 
 
 def parse_cursor(counter: RevisionCounter, cursor: str) -> int:
@@ -61,8 +63,13 @@ def read_page(actor: Actor, cursor: str) -> dict[str, Any]:
 
 
 def _count_changes(store_id: UUID, after_revision: int) -> int:
-    query = select(func.count()).where(_build_change_filter(store_id, after_revision))
-    return db.session.execute(query).scalar_one()
+    changes = (
+        select(SyncRecord.revision)
+        .where(_build_change_filter(store_id, after_revision))
+        .order_by(SyncRecord.revision)
+        .limit(MAX_REMAINING_COUNT)
+    )
+    return db.session.execute(select(func.count()).select_from(changes.subquery())).scalar_one()
 
 
 def _build_change_filter(store_id: UUID, after_revision: int) -> ColumnElement[bool]:
