@@ -8,7 +8,7 @@ export const REPORTS_QUERY_KEY = "reports";
 
 /**
  * Calls `api.reports[endpoint]` with the days of `range` and `options`, and adds `fetchedAt`.
- * The last answer for each preset is saved on the device and stands in while offline.
+ * The last response for each preset is saved on the device and stands in while offline.
  */
 export function useReportQuery(endpoint, { preset = "current", days } = {}, options = {}) {
   const { api } = useServices();
@@ -21,8 +21,8 @@ export function useReportQuery(endpoint, { preset = "current", days } = {}, opti
   const { data, error, isFetching, refetch } = useServerQuery({
     queryKey: [REPORTS_QUERY_KEY, storageKey, days],
     async queryFn() {
-      const answer = await api.reports[endpoint]({ ...days, ...options });
-      const report = { ...answer, fetchedAt: engine.getTime() };
+      const response = await api.reports[endpoint]({ ...days, ...options });
+      const report = { ...response, fetchedAt: engine.getTime() };
       if (isSaved) {
         storage.runExclusive(() => storage.writeValues({ [storageKey]: report })).catch(showError);
       }
@@ -38,13 +38,14 @@ export function useReportQuery(endpoint, { preset = "current", days } = {}, opti
   return { data: isSavedDataShown ? savedData : data, error, isFetching, refetch };
 }
 
-/** Returns one query for QueryContent, whose `data` is the list of all answers. */
+/** Returns one query for QueryContent, with the list of all responses and the first failure. */
 export function combineQueries(...queries) {
-  const answers = queries.map((query) => query.data);
+  const responses = queries.map((query) => query.data);
+  const failedQuery = queries.find((query) => query.error);
   return {
-    data: answers.includes(undefined) ? undefined : answers,
-    error: queries.find((query) => query.error)?.error,
-    isFetching: queries.some((query) => query.isFetching),
+    data: responses.includes(undefined) ? undefined : responses,
+    error: failedQuery?.error,
+    isFetching: failedQuery?.isFetching,
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
   };
 }

@@ -73,6 +73,15 @@ test("shows the last figures with their time after an offline restart", async ()
   expect(screen.getByText("80%")).toBeOnTheScreen();
 });
 
+test("offers Retry for a failed figure while another is still loading", async () => {
+  await renderReports("report?name=forecast", {
+    getBreakEven: () => Promise.reject(new AppError("unknown", "status=500", { status: 500 })),
+    getPayback: () => new Promise(() => {}),
+  });
+
+  expect(await screen.findByRole("button", { name: "Retry" })).toBeOnTheScreen();
+});
+
 test("gives the day on which the month should break even", async () => {
   await renderReports("report?name=forecast");
 

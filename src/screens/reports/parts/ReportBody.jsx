@@ -3,7 +3,6 @@ import { RefreshControl } from "react-native";
 
 import Banner from "../../../components/molecules/Banner/Banner";
 import ScrollBody from "../../../components/molecules/ScrollBody/ScrollBody";
-import SkeletonList from "../../../components/molecules/SkeletonList/SkeletonList";
 import { shareFile } from "../../../hardware/files/shareFile";
 import { useAction } from "../../../hooks/useAction";
 import { useServices } from "../../../hooks/useApp";
@@ -12,9 +11,10 @@ import { useIsOnline } from "../../../hooks/useRegister";
 import OnlineButton from "../../imports/OnlineButton";
 import QueryContent from "../../shared/QueryContent";
 import { combineQueries, useReportReload } from "../reportQueries";
+import ReportSkeleton from "./ReportSkeleton";
 
 /**
- * Scrolls `children(...answers)` once all `queries` have one, and dates figures that are stale.
+ * Scrolls `children(...responses)` once all `queries` have one, and dates figures that are stale.
  * `exportQuery` holds the parameters of the report's xlsx download.
  */
 export default function ReportBody({ queries, exportQuery, header, children }) {
@@ -25,8 +25,8 @@ export default function ReportBody({ queries, exportQuery, header, children }) {
   const query = combineQueries(...queries);
   const isStale = !isOnline || Boolean(query.error);
 
-  function renderAnswers(answers) {
-    const time = formatDateTime(Math.min(...answers.map((answer) => answer.fetchedAt)));
+  function renderResponses(responses) {
+    const time = formatDateTime(Math.min(...responses.map((response) => response.fetchedAt)));
     return (
       <>
         {isStale && (
@@ -37,7 +37,7 @@ export default function ReportBody({ queries, exportQuery, header, children }) {
             action={isOnline && { label: t("common.retry"), onPress: handleRefresh }}
           />
         )}
-        {children(...answers)}
+        {children(...responses)}
         {exportQuery && <ExportButton query={exportQuery} />}
       </>
     );
@@ -48,8 +48,8 @@ export default function ReportBody({ queries, exportQuery, header, children }) {
       refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} />}
     >
       {header}
-      <QueryContent query={query} skeleton={<SkeletonList padding="none" />}>
-        {renderAnswers}
+      <QueryContent query={query} skeleton={<ReportSkeleton />}>
+        {renderResponses}
       </QueryContent>
     </ScrollBody>
   );

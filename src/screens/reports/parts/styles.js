@@ -1,6 +1,6 @@
 import { createStyles } from "../../../theme";
 
-export const useStyles = createStyles(({ spacing, sizes }) => ({
+export const useStyles = createStyles(({ colors, radius, spacing, sizes }) => ({
   rangeChips: {
     width: "100%",
     maxWidth: sizes.readableWidth,
@@ -11,4 +11,7 @@ export const useStyles = createStyles(({ spacing, sizes }) => ({
   },
   chart: { marginTop: spacing.sm },
   stat: { flexGrow: 1, minWidth: "28%" },
+  placeholder: { borderRadius: radius.control, backgroundColor: colors.secondaryTint },
+  labelPlaceholder: { width: "25%", height: spacing.md },
+  amountPlaceholder: { width: "55%", height: spacing.xl + spacing.sm },
 }));
