@@ -17,7 +17,7 @@ BLANK_CHARACTERS = re.compile(r"[\s\x00-\x1f\u200b\ufeff\ufffe\uffff\ud800-\udff
 BARCODE_SEPARATOR = re.compile(r"[,;|、]|(?<=\d{8}) (?=\d{8})")
 SPACED_DIGITS = re.compile(r"[\d ]+")
 THOUSANDS_GROUPS = re.compile(r"\d{1,3}(?:[,.'’]\d{3}){2,}")
-# The ways in which people stop a spreadsheet from reading a code as a number, or fail to.
+# Digits marked as text ('123 or ="123"), or formatted as a decimal number (123.00).
 WRAPPED_DIGITS = re.compile(r"""(?:'|=")?(\d+)(?:"|[.,]0{1,2})?""")
 SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
 TRUE_WORDS = {"y", "yes", "true", "1", "x", "是"}

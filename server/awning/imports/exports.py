@@ -45,12 +45,13 @@ def _list_product_rows(store: Store) -> Rows:
                 " | ".join(variant.barcodes),
                 category_names.get(product.category_id) if product.category_id else None,
                 _convert_amount(store, product.price if variant.price is None else variant.price),
-                _convert_amount(store, product.cost),
-                stock.get(variant.id),
+                _trim_zeros(_convert_amount(store, product.cost), store.currency_decimals),
+                _trim_zeros(stock.get(variant.id), 0),
                 product.main_unit,
                 "Y" if product.weighed else "N",
                 product.scale_item_code,
-                product.tax_rate.scaleb(2),
+                # Two places tell an import the file's decimal separator, in any currency.
+                _trim_zeros(product.tax_rate.scaleb(2), 2),
                 "Y" if product.is_favorite else "N",
                 *unit_cells,
                 str(variant.id),
@@ -82,3 +83,10 @@ def _list_member_rows(store: Store) -> Rows:
 
 def _convert_amount(store: Store, amount: Decimal | int | None) -> Decimal | None:
     return None if amount is None else Decimal(amount).scaleb(-store.currency_decimals)
+
+
+def _trim_zeros(number: Decimal | None, min_places: int) -> Decimal | None:
+    """A spreadsheet with decimal commas would read a stock of 3.000 as 3000."""
+    if number is None:
+        return None
+    return round(number, max(min_places, -int(number.normalize().as_tuple().exponent)))

@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from typing import Any
 
 from awning.barcodes import get_barcode_key
-from awning.imports.cells import CellError, get_name_key, is_spelling_of_barcode
+from awning.imports.cells import CellError, clean_text, get_name_key, is_spelling_of_barcode
 from awning.imports.product_rows import ProductRow
 from awning.imports.sheets import Sheet
 from awning.imports.unit_columns import UnitValues
@@ -69,6 +69,8 @@ def match_rows(
             variants_by_row[row.row] = variant
     pairs = [(row, variants_by_row.get(row.row)) for row in accepted_rows]
     matches = _group_rows(sheet, index, pairs)
+    for match in matches:
+        _unify_option_spellings(match)
     if any(row.units for row in accepted_rows):
         _assign_units(sheet, index, matches)
     return matches
@@ -140,6 +142,24 @@ def _group_rows(
             sheet.add_problem(row.row, "cost", error, is_skipped=False)
         match.rows.append((row, variant))
     return [match for match in matches.values() if match.rows]
+
+
+def _unify_option_spellings(match: ProductMatch) -> None:
+    """Keep "Navy" and "NAVY" one colour. A saved variant that the file omits sets the spelling."""
+    rows = [row for row, _ in match.rows if row.attrs]
+    if not rows:
+        return
+    saved_variants = set(match.product.active_variants) if match.product else set()
+    spellings = {
+        (name, get_name_key(text)): clean_text(text)
+        for variant in saved_variants.difference(variant for _, variant in match.rows)
+        for name, text in variant.attrs.items()
+    }
+    for row in rows:
+        row.attrs = {
+            name: spellings.setdefault((name, get_name_key(text)), text)
+            for name, text in row.attrs.items()
+        }
 
 
 def _assign_units(sheet: Sheet, index: ProductIndex, matches: list[ProductMatch]) -> None:

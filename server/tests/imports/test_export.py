@@ -63,5 +63,11 @@ def test_formula_name_is_escaped_in_csv(owner, export_file):
     assert export_file("products", "csv").splitlines()[1].startswith(b"'=1+1,")
 
 
+def test_csv_numbers_have_no_padding_zeros(owner, export_file):
+    owner.create_product(price=250, cost=120, stock=300)
+
+    assert b",2.50,1.20,300," in export_file("products", "csv")
+
+
 def test_clerk_cannot_export(clerk):
     assert clerk.get("/exports", kind="products", fileFormat="csv").status_code == 403

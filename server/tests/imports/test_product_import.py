@@ -106,6 +106,15 @@ def test_new_size_joins_its_product(owner, post_file):
     assert (variant["attrs"], variant["price"]) == ({"size": "XL"}, 1600)
 
 
+def test_colour_in_another_letter_case_is_the_same_colour(owner, post_file):
+    post_file("Name,Size,Colour,Price\nTee,S,Navy,14\nTee,M,navy,14")
+
+    post_file("Name,Size,Colour,Price\nTee,L,NAVY,14")
+
+    variants = owner.pull("products")[0]["variants"]
+    assert [variant["attrs"]["color"] for variant in variants] == ["Navy", "Navy", "Navy"]
+
+
 def test_barcode_of_a_box_names_its_product(owner, post_file):
     box = {"id": generate_id(), "secondaryUnit": "box", "factor": 12, "barcode": BARCODE}
     owner.create_product(name="Water", unitConversions=[box])
