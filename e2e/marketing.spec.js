@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
 import { subDays } from "date-fns";
@@ -43,6 +44,25 @@ test("acceptance planner: a published plan sets the price at Checkout", async ({
   await scanCode(page, candle.barcode);
 
   await expect(getButton(page, "Pay $7.00")).toBeVisible();
+});
+
+test("publishing a draft that has passed scrolls to its dates", async ({ page, store }) => {
+  const product = await store.createProduct({ name: "Candle", price: 1000 });
+  const { id } = await store.applyOperation("promotion.save", {
+    id: randomUUID(),
+    type: "timed_discount",
+    params: { discountPct: 20 },
+    productIds: [product.id],
+    startsAt: subDays(new Date(), 9),
+    endsAt: subDays(new Date(), 2),
+  });
+  await page.setViewportSize({ width: 360, height: 640 });
+  await signIn(page, store.phone);
+  await page.goto(`promotion-edit?promotionId=${id}`);
+
+  await pressButton(page, "Publish");
+
+  await expect(getText(page, "That has already passed.")).toBeInViewport();
 });
 
 test("keeps a saved poster with its edited headline", async ({ page, store }) => {

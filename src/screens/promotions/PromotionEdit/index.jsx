@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "../../../components/atoms/Button/Button";
@@ -16,6 +17,14 @@ export default function PromotionEditScreen({ route }) {
   const { t } = useTranslation();
   const { form, promotion } = usePromotionForm(route.params ?? {});
   const isPublished = promotion?.status === "active";
+  const scrollRef = useRef(null);
+  const { errors, submitCount } = form.formState;
+  const isWindowFirstError = Boolean(errors.endDay) && !errors.params && !errors.productIds;
+
+  // A date field takes no focus, so its error would stay below the edge of a phone's screen.
+  useEffect(() => {
+    if (isWindowFirstError) scrollRef.current.scrollToEnd();
+  }, [isWindowFirstError, submitCount]);
 
   const footer = (
     <Row>
@@ -37,7 +46,7 @@ export default function PromotionEditScreen({ route }) {
 
   return (
     <Screen title={promotion ? undefined : t("promotions.new")} footer={footer}>
-      <ScrollBody>
+      <ScrollBody ref={scrollRef}>
         <OfferFields form={form} />
         <FormField
           form={form}
