@@ -8,6 +8,7 @@ import { NICHES } from "./niches";
 export const MAX_VARIANTS = 400;
 
 const OPTION_SEPARATOR = /[,，、]/;
+const LETTER_SIZES = ["XXS", "XS", "S", "M", "L", "XL", "XXL", "2XL", "XXXL", "3XL", "4XL", "5XL"];
 const SIZED_CATEGORIES = ["tops", "shoes"];
 
 /** Tells whether a store of `niche` usually sells its products in sizes and colours. */
@@ -33,7 +34,7 @@ export function listOptions(drafts, attribute) {
  * size. Without sizes, one untitled row has a cell for each colour.
  */
 export function buildMatrixRows(variants) {
-  const sizes = listOptions(variants, "size");
+  const sizes = sortSizes(listOptions(variants, "size"));
   const colors = listOptions(variants, "color");
   const buildCell = (label, attrs) => ({ label, attrs, variants: filterByAttrs(variants, attrs) });
   if (!sizes.some(Boolean)) {
@@ -85,6 +86,15 @@ export function removeOption(drafts, attribute, value) {
   return otherDrafts.length > 0
     ? otherDrafts
     : drafts.map((draft) => setOption(draft, attribute, ""));
+}
+
+/** Sorts `sizes` if all are letter sizes or all are numbers. Any others keep their order. */
+function sortSizes(sizes) {
+  const getLetterIndex = (size) => LETTER_SIZES.indexOf(size.toUpperCase());
+  if (sizes.every((size) => getLetterIndex(size) >= 0)) {
+    return sizes.sort((a, b) => getLetterIndex(a) - getLetterIndex(b));
+  }
+  return sizes.every((size) => Number(size) >= 0) ? sizes.sort((a, b) => a - b) : sizes;
 }
 
 function setOption(draft, attribute, value) {

@@ -1,5 +1,5 @@
 import { getVariantLabel } from "./products";
-import { addOption, createVariantDraft, removeOption } from "./variantMatrix";
+import { addOption, buildMatrixRows, createVariantDraft, removeOption } from "./variantMatrix";
 
 const drafts = ["S", "M"].map((size) => createVariantDraft({ size, color: "Red" }));
 
@@ -25,4 +25,23 @@ test("removing a size removes its variants", () => {
 
 test("removing the only colour keeps the sizes", () => {
   expect(removeOption(drafts, "color", "Red").map(getVariantLabel)).toEqual(["S", "M"]);
+});
+
+test.each([
+  [
+    ["M", "L", "XS"],
+    ["XS", "M", "L"],
+  ],
+  [
+    ["10", "8", "12"],
+    ["8", "10", "12"],
+  ],
+  [
+    ["Small", "Large"],
+    ["Small", "Large"],
+  ],
+])("the sizes %j are laid out as %j", (sizes, expectedLabels) => {
+  const [{ cells }] = buildMatrixRows(sizes.map((size) => createVariantDraft({ size })));
+
+  expect(cells.map(({ label }) => label)).toEqual(expectedLabels);
 });

@@ -23,6 +23,16 @@ test("sends only the edited field, even with negative stock", async () => {
   ]);
 });
 
+test("does not save the rounded form of an average cost", async () => {
+  const products = { listCosts: async ([id]) => [{ id, cost: 55.7143 }] };
+  const app = await renderForm(TEA, { api: { products } });
+  await screen.findByDisplayValue("0.5571");
+
+  await pressButton("Save product");
+
+  expect(listPayloads(app)[0]).not.toHaveProperty("cost");
+});
+
 test("shows the margin while the price is typed", async () => {
   await renderForm(TEA);
 

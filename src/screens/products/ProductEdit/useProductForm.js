@@ -1,3 +1,4 @@
+import { Big } from "big.js";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { v4 as generateId } from "uuid";
@@ -21,6 +22,8 @@ import { useCollection, useRegister, useStoreSettings } from "../../../hooks/use
 import { useServerQuery } from "../../../hooks/useServerQuery";
 import { saveProductForm } from "../../../state/products";
 
+// In minor units. An average cost is saved with more places, which stay unless the field is edited.
+const SHOWN_COST_PLACES = 2;
 const EMPTY_OPTION_TEXTS = { size: "", color: "" };
 
 /** Edits `product`, or with none creates a product whose barcode starts as `barcode`. */
@@ -46,7 +49,8 @@ export function useProductForm(product, barcode) {
     queryFn: async () => (await api.products.listCosts([defaultValues.id]))[0]?.cost ?? null,
     isEnabled: Boolean(original),
   });
-  const savedCost = costQuery.data ?? null;
+  const exactCost = costQuery.data ?? null;
+  const savedCost = exactCost && Big(exactCost).round(SHOWN_COST_PLACES).toNumber();
 
   const form = useAppForm({
     schema: createProductSchema(schemaContext),

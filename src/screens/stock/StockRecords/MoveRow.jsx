@@ -32,19 +32,22 @@ export default function MoveRow({ move, isNameShown }) {
 
   const kind = move.adjustmentReason ?? move.reason;
   const reason = t(`records.reasons.${kind}`);
-  const details = [isNameShown && reason, formatTime(move.occurredAt), staffMember?.name];
-  const variantLabel = isNameShown && findVariantLabel(move.product, move.variantId);
   const remark =
     move.countedQty === null
       ? move.note
       : t("counts.counted", { qty: formatStock(move.product, move.countedQty) });
+  const joinParts = (...parts) => parts.filter(Boolean).join(" · ");
+  const subtitleLines = [
+    isNameShown && joinParts(reason, findVariantLabel(move.product, move.variantId)),
+    joinParts(formatTime(move.occurredAt), staffMember?.name),
+    remark,
+  ];
+
   return (
     <ListRow
       {...(APPEARANCES[kind] ?? WASTE_APPEARANCE)}
       title={isNameShown ? move.product.name : reason}
-      subtitle={[variantLabel, details.filter(Boolean).join(" · "), remark]
-        .filter(Boolean)
-        .join("\n")}
+      subtitle={subtitleLines.filter(Boolean).join("\n")}
       value={`${move.qty > 0 ? "+" : ""}${formatQuantity(move.qty, move.product.mainUnit)}`}
       valueColor={move.qty > 0 ? "success" : "text"}
       onPress={
