@@ -18,10 +18,13 @@ test("setting up the printers and printing labels", async ({ page }) => {
   await scanCode(page, SAMPLE_BARCODES.product);
   await captureScreen(page, "hardware/overview");
   await pressButton(page, /^Receipt printer/);
+  await captureScreen(page, "hardware/search");
   await setPeripherals(page, { bluetoothState: "Unauthorized" });
   await pressButton(page, "Search for devices");
   await captureScreen(page, "hardware/search-denied");
   await page.getByRole("radio", { name: "Network" }).click();
+  await pressButton(page, "Connect");
+  await captureScreen(page, "hardware/network-invalid");
   await getField(page, "IP address").fill("192.0.2.9");
   await pressButton(page, "Connect");
   await captureScreen(page, "hardware/network-unreachable");
@@ -31,6 +34,9 @@ test("setting up the printers and printing labels", async ({ page }) => {
   await captureScreen(page, "hardware/search-results");
   await pressButton(page, /^Counter printer/);
   await captureScreen(page, "hardware/receipt-printer");
+  await pressButton(page, "Forget this device");
+  await captureScreen(page, "hardware/forget");
+  await pressButton(page, "Cancel");
   await pressButton(page, "Back");
 
   await connectBluetoothDevice(page, "Label printer", "Shelf label printer");
@@ -40,6 +46,8 @@ test("setting up the printers and printing labels", async ({ page }) => {
   await pressButton(page, /^Price labels/);
   await captureScreen(page, "hardware/labels-empty");
   await scanCode(page, SAMPLE_BARCODES.product);
+  await page.getByRole("searchbox").fill("Zeppelin");
+  await captureScreen(page, "hardware/labels-no-match");
   await page.getByRole("searchbox").fill("T-shirt");
   await pressButton(page, /^One more: .*T-shirt/);
   await pressButton(page, "Clear search");
@@ -76,6 +84,9 @@ test("weighing and printing a sale", async ({ page }) => {
   await pressButton(page, "New sale");
   await openHardwareSettings(page);
   await captureScreen(page, "hardware/waiting-jobs");
+  await pressButton(page, /^Discard Sale/);
+  await captureScreen(page, "hardware/discard-job");
+  await pressButton(page, "Cancel");
   await pressButton(page, "Device panel");
   await page.getByLabel("Printed receipt").scrollIntoViewIfNeeded();
   await captureScreen(page, "hardware/device-panel");

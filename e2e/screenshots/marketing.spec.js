@@ -45,6 +45,30 @@ test("poster studio", async ({ page }) => {
   await captureScreen(page, "marketing/saved");
   await pressButton(page, /, \d{4}$/);
   await captureScreen(page, "marketing/saved-poster");
+  await pressButton(page, "Delete");
+  await captureScreen(page, "marketing/delete");
+});
+
+test("a poster with text that its fonts lack", async ({ page, store }) => {
+  const name = "Monthong durian ทุเรียนหมอนทอง, ripened on the tree and opened while you wait";
+  await store.createProduct({ name, price: 2400 });
+  await prefetchLanguages(page);
+  await signIn(page, store.phone);
+  await page.goto("poster?scene=product_intro");
+  await getButton(page, "Copy text").waitFor();
+  await captureScreen(page, "marketing/missing-characters");
+  await pressButton(page, /^Product,/);
+  await captureScreen(page, "marketing/products", { isPhoneOnly: true });
+});
+
+test("poster studio without posters", async ({ page, store }) => {
+  await page.route(GENERATED_URL, (route) => route.fulfill({ status: 500, json: {} }));
+  await signIn(page, store.phone);
+  await openDrawerEntry(page, "Poster studio");
+  await getButton(page, "Retry").waitFor();
+  await captureScreen(page, "marketing/gallery-error");
+  await page.getByRole("radio", { name: "Saved" }).click();
+  await captureScreen(page, "marketing/saved-empty");
 });
 
 test("poster states", async ({ page, store }) => {

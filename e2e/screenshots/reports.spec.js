@@ -10,6 +10,7 @@ import {
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
 
+const REPORT_URL = "**/reports/*";
 const REPORT_NAMES = [
   "profit",
   "forecast",
@@ -17,7 +18,10 @@ const REPORT_NAMES = [
   "product",
   "tender",
   "promotion",
+  "category",
+  "tax",
   "stock",
+  "cashier",
   "member",
   "staff",
 ];
@@ -92,4 +96,41 @@ test("empty reports", async ({ page, store }) => {
   await captureScreen(page, "reports/empty");
   await pressButton(page, /^Break-even/);
   await captureScreen(page, "reports/empty-forecast");
+  await pressButton(page, "Back");
+  await pressButton(page, /^Waste/);
+  await captureScreen(page, "reports/empty-ranking");
+});
+
+test("waste", async ({ page }) => {
+  await signIn(page, DEMO_PHONES.owner);
+  await page.goto("report?name=waste&preset=quarter");
+  await getButton(page, "Export to Excel").waitFor();
+  await captureScreen(page, "reports/waste");
+});
+
+test("reports that load slowly and then fail", async ({ page, store }) => {
+  await page.route(REPORT_URL, () => {});
+  await signIn(page, store.phone);
+  await openTab(page, "Reports");
+  await captureScreen(page, "reports/loading");
+  await page.route(REPORT_URL, (route) => route.fulfill({ status: 500, json: {} }));
+  await page.getByRole("radio", { name: "Today" }).click();
+  await getButton(page, "Retry").waitFor();
+  await captureScreen(page, "reports/error");
+});
+
+test("deleting a large expense with a long note", async ({ page, store }) => {
+  await signIn(page, store.phone);
+  await page.goto("report?name=expense");
+  await pressButton(page, "Add expense");
+  await getField(page, "Amount").fill("12345678.90");
+  await pressButton(page, /^Category/);
+  await page.getByRole("radio", { name: "Repairs" }).click();
+  await getField(page, "Note").fill("New compressor for the walk-in cold room, fitted on a Sunday");
+  await pressButton(page, "Save");
+  await getButton(page, /^New compressor/).waitFor();
+  await captureScreen(page, "reports/expense-long");
+  await pressButton(page, /^New compressor/);
+  await pressButton(page, "Delete expense");
+  await captureScreen(page, "reports/expense-delete");
 });
