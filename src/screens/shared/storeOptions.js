@@ -5,7 +5,14 @@ import { NICHES, STARTER_CATEGORIES } from "../../domain/niches";
 
 // Options for the SelectFields that describe a store.
 
-export const CURRENCY_OPTIONS = CURRENCY_CODES.map((code) => ({ value: code, label: code }));
+export function listCurrencyOptions(language) {
+  return CURRENCY_CODES.map((currency) => {
+    // Hermes has no Intl.DisplayNames, so the name comes from a formatted amount.
+    const options = { style: "currency", currency, currencyDisplay: "name" };
+    const name = new Intl.NumberFormat(language, options).format(2).replace(/[\d.]+\s*/, "");
+    return { value: currency, label: currency, subtitle: name };
+  });
+}
 
 export function listNicheOptions(t) {
   return Object.entries(NICHES).map(([niche, { categories }]) => {

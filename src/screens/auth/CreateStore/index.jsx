@@ -6,17 +6,22 @@ import Row from "../../../components/atoms/Row/Row";
 import DateField from "../../../components/molecules/DateField/DateField";
 import FormField from "../../../components/molecules/FormField/FormField";
 import SelectField from "../../../components/molecules/SelectField/SelectField";
-import { CURRENCY_OPTIONS, listNicheOptions, listTimeZoneOptions } from "../../shared/storeOptions";
+import {
+  listCurrencyOptions,
+  listNicheOptions,
+  listTimeZoneOptions,
+} from "../../shared/storeOptions";
 import { useSignOut } from "../../shared/useSignOut";
 import AuthLayout from "../AuthLayout";
 import { useCreateStoreForm } from "./useCreateStoreForm";
 
 export default function CreateStoreScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const form = useCreateStoreForm();
   const handleSignOut = useSignOut();
   const [currency, timeZone] = form.watch(["currency", "timeZone"]);
   const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone), [timeZone]);
+  const currencyOptions = useMemo(() => listCurrencyOptions(i18n.language), [i18n.language]);
   const getFieldProps = (name) => ({ form, name, label: t(`storeFields.${name}`) });
 
   const footer = (
@@ -44,7 +49,7 @@ export default function CreateStoreScreen() {
           {...getFieldProps("currency")}
           isFlexible
           component={SelectField}
-          options={CURRENCY_OPTIONS}
+          options={currencyOptions}
           text={currency}
         />
         <FormField

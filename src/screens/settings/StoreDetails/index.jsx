@@ -12,7 +12,11 @@ import { createTextField } from "../../../domain/formFields";
 import { useStoreSettings, useSyncData } from "../../../hooks/useRegister";
 import { useStoreSettingsForm } from "../../../hooks/useStoreSettingsForm";
 import FormScreen from "../../shared/FormScreen";
-import { CURRENCY_OPTIONS, listNicheOptions, listTimeZoneOptions } from "../../shared/storeOptions";
+import {
+  listCurrencyOptions,
+  listNicheOptions,
+  listTimeZoneOptions,
+} from "../../shared/storeOptions";
 
 const receiptTextField = createTextField({ isRequired: false, maxLength: 500 });
 const schema = object({
@@ -30,7 +34,7 @@ function convertValues(values) {
 }
 
 export default function StoreDetailsScreen() {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const store = useStoreSettings();
   const { name, category, openedOn, currency, timeZone, receiptHeader, receiptFooter } = store;
   const hasProducts = useSyncData((data) => data.records.products.size > 0);
@@ -50,8 +54,9 @@ export default function StoreDetailsScreen() {
     convertValues,
   });
   const timeZoneOptions = useMemo(() => listTimeZoneOptions(timeZone), [timeZone]);
+  const allCurrencyOptions = useMemo(() => listCurrencyOptions(i18n.language), [i18n.language]);
   // Prices are stored in minor units, so other decimals would change what they mean.
-  const currencyOptions = CURRENCY_OPTIONS.filter(
+  const currencyOptions = allCurrencyOptions.filter(
     ({ value }) => !hasProducts || getCurrencyDecimals(value) === store.currencyDecimals,
   );
   const getFieldProps = (fieldName) => ({
