@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 
+import { getRoutePath } from "../src/navigation/routePaths";
 import { getText, signIn } from "./support/actions";
 import { expect, test } from "./support/fixtures";
 
@@ -10,7 +11,7 @@ function listRoutePaths() {
   return readdirSync(BUNDLE_DIRECTORY)
     .map((file) => JSON.parse(readFileSync(`${BUNDLE_DIRECTORY}/${file}`)))
     .flatMap((bundle) => Object.keys(bundle.routes ?? {}))
-    .map((name) => name.replace(/\B[A-Z]/g, "-$&").toLowerCase());
+    .map(getRoutePath);
 }
 
 test("every screen opens from a link without parameters", async ({ page, store }) => {

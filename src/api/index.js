@@ -1,23 +1,23 @@
 import { io } from "socket.io-client";
 
+import { createAlertsApi } from "./alerts";
 import { createAuthApi } from "./auth";
 import { createCatalogApi } from "./catalog";
 import { buildAuthHeaders } from "./client";
 import { createImagesApi } from "./images";
+import { createImportsApi } from "./imports";
+import { createIntakesApi } from "./intakes";
+import { createInventoryApi } from "./inventory";
 import { createMembersApi } from "./members";
 import { createPaymentsApi } from "./payments";
-import { createProductsApi } from "./products";
-import { createSalesApi } from "./sales";
-import { createImportsApi } from "./imports";
-import { createInventoryApi } from "./inventory";
-import { createIntakesApi } from "./intakes";
-import { createAlertsApi } from "./alerts";
-import { createSupportApi } from "./support";
-import { createReportsApi } from "./reports";
-import { createPostersApi } from "./posters";
 import { createPlansApi } from "./plans";
-import { createStaffApi } from "./staff";
+import { createPostersApi } from "./posters";
+import { createProductsApi } from "./products";
+import { createReportsApi } from "./reports";
+import { createSalesApi } from "./sales";
 import { createShiftsApi } from "./shifts";
+import { createStaffApi } from "./staff";
+import { createSupportApi } from "./support";
 import { createSyncApi } from "./sync";
 
 export function createApi(client) {

@@ -1,17 +1,17 @@
 import { createTextMatcher, normalizeSearchText } from "./textSearch";
 
 /**
- * Filters the sales on this device like the server's `GET /sales`. `searchHits` holds the ids of
+ * Filters the sales on this device like the server's `GET /sales`. `matchingIds` holds the ids of
  * the members and products that `filters.search` names.
  */
-export function filterSales(sales, filters, searchHits) {
+export function filterSales(sales, filters, matchingIds) {
   const { search, startsAt, endsAt, status, method, cashierId, memberId } = filters;
   const isTextMatch = createTextMatcher(search ?? "");
   const isSearchMatch = (sale) =>
     sale.number.includes(search) ||
-    searchHits.has(sale.memberId) ||
+    matchingIds.has(sale.memberId) ||
     sale.lines.some(
-      (line) => searchHits.has(line.productId) || isTextMatch(normalizeSearchText(line.name)),
+      (line) => matchingIds.has(line.productId) || isTextMatch(normalizeSearchText(line.name)),
     );
 
   return sales.filter(

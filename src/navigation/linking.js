@@ -1,5 +1,7 @@
 import { findFocusedRoute, getStateFromPath } from "@react-navigation/native";
 
+import { getRoutePath } from "./routePaths";
+
 /** The route "SaleDetail" opens from `awning://sale-detail`, with its params in the query. */
 export function buildLinking(tabRoutes, stackRoutes) {
   const tabs = { screens: buildPaths(tabRoutes) };
@@ -21,6 +23,5 @@ export function buildLinking(tabRoutes, stackRoutes) {
 }
 
 function buildPaths(routes) {
-  const getPath = (name) => name.replace(/\B[A-Z]/g, "-$&").toLowerCase();
-  return Object.fromEntries(routes.map(({ name }) => [name, getPath(name)]));
+  return Object.fromEntries(routes.map(({ name }) => [name, getRoutePath(name)]));
 }

@@ -1,18 +1,18 @@
 import { checkoutRoutes } from "../screens/checkout/routes";
-import { productRoutes } from "../screens/products/routes";
-import { saleRoutes } from "../screens/sales/routes";
-import { settingsRoutes } from "../screens/settings/routes";
 import { hardwareRoutes } from "../screens/hardware/routes";
-import { stockRoutes } from "../screens/stock/routes";
 import { importRoutes } from "../screens/imports/routes";
+import { marketingRoutes } from "../screens/marketing/routes";
 import { memberRoutes } from "../screens/members/routes";
+import { productRoutes } from "../screens/products/routes";
 import { promotionRoutes } from "../screens/promotions/routes";
 import { refundRoutes } from "../screens/refunds/routes";
-import { supportRoutes } from "../screens/support/routes";
 import { reportRoutes } from "../screens/reports/routes";
+import { saleRoutes } from "../screens/sales/routes";
+import { settingsRoutes } from "../screens/settings/routes";
 import { shiftRoutes } from "../screens/shifts/routes";
 import { staffRoutes } from "../screens/staff/routes";
-import { marketingRoutes } from "../screens/marketing/routes";
+import { stockRoutes } from "../screens/stock/routes";
+import { supportRoutes } from "../screens/support/routes";
 import { syncRoutes } from "../screens/sync/routes";
 
 /**

@@ -17,7 +17,7 @@ import { selectIsOnline } from "./selectors";
 
 const MIN_WEIGHT = 0.001;
 
-/** `prompts` are the questions that scans have raised, oldest first; Checkout shows the first. */
+/** `prompts` is the queue of inputs that scans still need; Checkout shows the first. */
 export function createScanStore() {
   return createStore(() => ({ prompts: [], lookupCount: 0, runLookup: createTaskQueue() }));
 }
