@@ -40,6 +40,10 @@ class IdSchema(CamelCaseSchema):
     id = fields.UUID(required=True)
 
 
+class PageQuerySchema(CamelCaseSchema):
+    offset = fields.Integer(load_default=0, validate=validate.Range(0, 10**7))
+
+
 def validate_storable_text(value: str) -> None:
     if UNSTORABLE_CHARACTERS.search(value):
         raise ValidationError("Must not contain NUL or an unpaired surrogate.")
@@ -75,17 +79,6 @@ class MoneyField(fields.Integer):
 class CountField(fields.Integer):
     def __init__(self, *, minimum: int = 0, maximum: int = MAX_QTY, **options: Any) -> None:
         super().__init__(strict=True, validate=validate.Range(minimum, maximum), **options)
-
-
-class OffsetField(fields.Integer):
-    """The number of rows to skip, from a query string."""
-
-    def __init__(self) -> None:
-        super().__init__(load_default=0, validate=validate.Range(0, 10**7))
-
-
-class PageQuerySchema(CamelCaseSchema):
-    offset = OffsetField()
 
 
 class DecimalField(fields.Decimal):

@@ -1,12 +1,12 @@
-from marshmallow import fields, validate
+from marshmallow import fields
 
+from awning.languages import LanguageSchema
 from awning.schemas import CamelCaseSchema, TextField
 from awning.stores.models import Role
 
 
-class CodeRequestSchema(CamelCaseSchema):
+class CodeRequestSchema(LanguageSchema):
     phone = TextField(max_length=32, required=True)
-    language = fields.String(load_default="en", validate=validate.OneOf(["en", "zh"]))
 
 
 class VerificationSchema(CamelCaseSchema):

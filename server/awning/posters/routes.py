@@ -10,11 +10,11 @@ from awning.posters.models import Poster
 from awning.posters.schemas import (
     GeneratedPosterSchema,
     HolidaySchema,
-    PosterQuerySchema,
     PosterRequestSchema,
     PosterSchema,
     ScenePreviewSchema,
 )
+from awning.schemas import PageQuerySchema
 from awning.stores.context import OWNER_ROLES, Payload
 
 blueprint = Blueprint("posters", __name__)
@@ -31,7 +31,7 @@ def generate_poster(request: Payload) -> Poster:
 
 @blueprint.get("/posters")
 @require_role(*OWNER_ROLES)
-@blueprint.arguments(PosterQuerySchema, location="query")
+@blueprint.arguments(PageQuerySchema, location="query")
 @blueprint.response(200, PosterSchema(many=True))
 def list_saved_posters(query: Payload) -> Sequence[Poster]:
     """Return a page of saved posters, newest first."""

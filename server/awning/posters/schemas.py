@@ -4,7 +4,7 @@ from awning.images.schemas import ImageSchema
 from awning.languages import LanguageSchema
 from awning.posters.holidays import HOLIDAY_DATES
 from awning.posters.scenes import Scene
-from awning.schemas import CamelCaseSchema, CountField, IdSchema, OffsetField, TextField, TimeField
+from awning.schemas import CamelCaseSchema, CountField, IdSchema, TextField, TimeField
 
 MAX_HEADLINE_LENGTH = 80
 
@@ -40,10 +40,6 @@ class IncompleteTextsSchema(CamelCaseSchema):
 
 class GeneratedPosterSchema(PosterSchema, IncompleteTextsSchema):
     pass
-
-
-class PosterQuerySchema(CamelCaseSchema):
-    offset = OffsetField()
 
 
 class ScenePreviewSchema(CamelCaseSchema):

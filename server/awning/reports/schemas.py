@@ -13,7 +13,7 @@ from awning.schemas import (
     CamelCaseSchema,
     IdSchema,
     MoneyField,
-    OffsetField,
+    PageQuerySchema,
     QuantityField,
     TextField,
     UnitCostField,
@@ -177,5 +177,5 @@ class ExpenseSchema(IdSchema, ExpenseChangeSchema):
     pass
 
 
-class ExpenseQuerySchema(RangeQuerySchema):
-    offset = OffsetField()
+class ExpenseQuerySchema(RangeQuerySchema, PageQuerySchema):
+    pass
