@@ -1,7 +1,7 @@
 import { AppError } from "./errors";
 import { MAX_MESSAGE_LENGTH } from "./limits";
 
-// The outbox is one stored value, and Android reads about 2 MB a row.
+// JSON characters. The outbox is one stored value, which each change rewrites.
 const MAX_OUTBOX_LENGTH = 1_500_000;
 
 export const EMPTY_DRAFT = { draftText: "", draftPhoto: null, draftDetails: null };

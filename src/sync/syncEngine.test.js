@@ -9,7 +9,7 @@ import { createDevice, createServer, signInDevice } from "../../test/device";
 import { openTestRegister, startRegister } from "../../test/openTestRegister";
 import { AppError } from "../domain/errors";
 import { enqueueOperation, enqueueOperations, submitOperation } from "../state/operations";
-import { signOut } from "../state/store";
+import { signOut } from "../state/signOut";
 
 const product = buildProduct();
 const networkError = new AppError("network_error", "connection reset");

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useAction } from "../../hooks/useAction";
 import { useNotices } from "../../hooks/useApp";
 import { useRegister } from "../../hooks/useRegister";
-import { checkCanSignOut, signOut } from "../../state/store";
+import { checkCanSignOut, signOut } from "../../state/signOut";
 
 /** Returns a handler that confirms and signs out, unless changes are still waiting to sync. */
 export function useSignOut() {

@@ -1,7 +1,7 @@
 import { openTestRegister, startRegister, waitForWrites } from "../../../test/openTestRegister";
 import { AppError } from "../../domain/errors";
 import { countUnread } from "../../domain/supportChat";
-import { signOut } from "../store";
+import { signOut } from "../signOut";
 import { getChat, updateChat } from "./chats";
 import { setStepSkipped } from "./checklist";
 import { markChatRead, sendDraft } from "./messages";

@@ -8,7 +8,7 @@ import { NICHES, STARTER_CATEGORIES } from "../../../domain/niches";
 import { getStoreDay } from "../../../domain/storeTime";
 import { useAppForm } from "../../../hooks/useAppForm";
 import { useRegister } from "../../../hooks/useRegister";
-import { setUpStore } from "../../../state/store";
+import { setUpStore } from "../../../state/storeSetup";
 
 const schema = lazy(({ currency }) => {
   const amountField = createAmountField(getCurrencyDecimals(currency), { isRequired: false });

@@ -17,7 +17,7 @@ import {
   useStoreSettings,
 } from "../../../hooks/useRegister";
 import { useToday } from "../../../hooks/useToday";
-import { leaveStore } from "../../../state/store";
+import { leaveStore } from "../../../state/signOut";
 import CodeSheet from "../../shared/CodeSheet";
 import QueryContent from "../../shared/QueryContent";
 import Screen from "../../shared/Screen";

@@ -1,20 +1,6 @@
-import { v4 as generateId } from "uuid";
-
 import { AppError, isConnectionError } from "../domain/errors";
 import { SALE_COUNTER_KEY } from "./completeSale";
-import { enqueueOperations } from "./operations";
 import { PENDING_TOP_UP_KEY } from "./topUps";
-
-/** Gives a new store its `settings` and its starter `categories`. */
-export function setUpStore(register, settings, categories) {
-  return enqueueOperations(register, [
-    { type: "store.update", payload: settings },
-    ...categories.map((category) => ({
-      type: "category.save",
-      payload: { id: generateId(), ...category },
-    })),
-  ]);
-}
 
 /** Throws unless everything on this device has reached the server. */
 export function checkCanSignOut(register) {
