@@ -19,7 +19,7 @@ import { useFormatters } from "../../../hooks/useFormatters";
 import { useDevice } from "../../../hooks/useHardware";
 import { useCollection, useRegister } from "../../../hooks/useRegister";
 import { useLayout } from "../../../theme";
-import ProductChecklistSheet from "../../promotions/ProductChecklistSheet";
+import ProductChecklistSheet from "../../shared/ProductChecklistSheet";
 import ScanButton from "../../shared/ScanButton";
 import ScanListener from "../../shared/ScanListener";
 import Screen from "../../shared/Screen";

@@ -8,8 +8,8 @@ import IconButton from "../../../components/atoms/IconButton/IconButton";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
 import Section from "../../../components/molecules/Section/Section";
 import { useCollection } from "../../../hooks/useRegister";
+import ProductChecklistSheet from "../../shared/ProductChecklistSheet";
 import ProductRow from "../../shared/ProductRow";
-import ProductChecklistSheet from "../ProductChecklistSheet";
 
 const MAX_LISTED_PRODUCTS = 4;
 

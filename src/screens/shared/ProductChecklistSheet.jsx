@@ -16,9 +16,9 @@ import { useNotices } from "../../hooks/useApp";
 import { useCollection, useRegister } from "../../hooks/useRegister";
 import { findScannedSelection } from "../../state/scanning";
 import { useCategories } from "../products/useCategories";
-import ProductRow from "../shared/ProductRow";
-import ScanButton from "../shared/ScanButton";
-import ScanListener from "../shared/ScanListener";
+import ProductRow from "./ProductRow";
+import ScanButton from "./ScanButton";
+import ScanListener from "./ScanListener";
 
 export default function ProductChecklistSheet({ productIds, onChange, onClose }) {
   const { t } = useTranslation();
