@@ -15,7 +15,7 @@ import { setCartMember } from "./cart";
 import { connectDevice } from "./devices";
 import { printLabels } from "./labels";
 import { retryPrinting } from "./printQueue";
-import { printRows, printTopUpSlip } from "./receipts";
+import { openCashDrawer, printRows, printTopUpSlip } from "./receipts";
 import { addSelection } from "./scanning";
 
 const product = buildProduct();
@@ -71,6 +71,12 @@ test("a cash top-up opens the drawer", async () => {
   printTopUpSlip(device.register, { member, topUp: { amount: 500, bonus: 0, method: "cash" } });
 
   expect(await waitForPrintouts()).toEqual([expect.stringContaining("[drawer]")]);
+});
+
+test("opens the drawer without feeding paper", async () => {
+  openCashDrawer(device.register);
+
+  expect((await waitForPrintouts()).join().trim()).toBe("[drawer]");
 });
 
 test("saves the job in the sale's own write", async () => {

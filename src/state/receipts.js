@@ -28,6 +28,13 @@ export function shareRows(register, { title, rows }) {
   return register.services.documents.shareHtml(buildReceiptHtml(rows, title), title);
 }
 
+/** Opens the drawer that is plugged into the receipt printer, and prints nothing. */
+export function openCashDrawer(register) {
+  if (!hasReceiptPrinter(register) || isQueueFull(register, "receipt")) return;
+  const title = register.services.i18n.t("shifts.openDrawer");
+  enqueuePrintJob(register, { kind: "receipt", title, rows: [], opensDrawer: true });
+}
+
 export function printRefundSlip(register, { refund, sale }) {
   if (!hasReceiptPrinter(register)) return;
   const context = createLayoutContext(register);

@@ -23,7 +23,7 @@ export function encodeReceipt(rows, { columnCount, opensDrawer = false }) {
     RESET,
     opensDrawer ? DRAWER_PULSE : [],
     ...rows.flatMap((row) => encodeRow(row, columnCount)),
-    FEED_AND_CUT,
+    rows.length > 0 ? FEED_AND_CUT : [],
   ]);
 }
 

@@ -10,6 +10,7 @@ import SplitView from "../../../components/molecules/SplitView/SplitView";
 import Toolbar from "../../../components/molecules/Toolbar/Toolbar";
 import { findOpenShift } from "../../../domain/shifts";
 import { useCollection, useRegister } from "../../../hooks/useRegister";
+import { openCashDrawer } from "../../../state/receipts";
 import { useLayout } from "../../../theme";
 import Screen from "../../shared/Screen";
 import CashEntrySheet from "./CashEntrySheet";
@@ -24,7 +25,8 @@ const VIEWS = ["current", "history"];
 export default function ShiftScreen() {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const { registerId } = useRegister().getSession();
+  const register = useRegister();
+  const { registerId } = register.getSession();
   const shifts = useCollection("shifts");
   const [view, setView] = useState("current");
   // "float", "close", or the kind of a cash entry.
@@ -44,6 +46,11 @@ export default function ShiftScreen() {
     </>
   );
 
+  function openForm(name) {
+    setFormName(name);
+    openCashDrawer(register);
+  }
+
   return (
     <Screen>
       <SplitView pane={pane}>
@@ -59,7 +66,7 @@ export default function ShiftScreen() {
         {isWide || view === "current" ? (
           <>
             {shift ? (
-              <CurrentShift shift={shift} onOpenForm={setFormName} onReport={setReportedShift} />
+              <CurrentShift shift={shift} onOpenForm={openForm} onReport={setReportedShift} />
             ) : (
               <EmptyState
                 icon="cash-outline"
@@ -70,7 +77,7 @@ export default function ShiftScreen() {
             <FooterBar>
               <Button
                 label={t(shift ? "shifts.close" : "shifts.open")}
-                onPress={() => setFormName(shift ? "close" : "float")}
+                onPress={() => openForm(shift ? "close" : "float")}
               />
             </FooterBar>
           </>
