@@ -1,3 +1,5 @@
+import { describeStaff } from "../../i18n/staffText";
+
 // A receipt is a list of rows: `text`, `pair` (a label and a value), `rule` and `barcode`. The
 // preview, the ESC/POS encoder and the HTML page all draw the same rows.
 
@@ -113,12 +115,12 @@ export function getReturnedAmount(payment) {
   return payment.amount - (payment.creditedAmount ?? 0);
 }
 
-export function buildHeader({ store, formatters }, { title, staff, time }) {
+export function buildHeader({ store, t, formatters }, { title, staff, time }) {
   return [
     buildText(store.name, EMPHASIZED),
     ...buildParagraph(store.receiptHeader),
     RULE,
-    buildPair(title, staff?.name ?? ""),
+    buildPair(title, describeStaff(t, staff)),
     buildText(formatters.formatDateTime(time), { align: "left" }),
     RULE,
   ];

@@ -1,3 +1,5 @@
+import { describeStaff } from "../../i18n/staffText";
+
 // For each grouping: the figure that a row shows, and the further figures of its subtitle.
 // A rise of a neutral figure is neither good nor bad news. Overlapping rows share sales, so their
 // further figures have no total.
@@ -39,7 +41,7 @@ export const BREAKDOWNS = {
 export function getRowTitle({ t }, groupBy, { id, name, role }) {
   const { titleKeyPrefix } = BREAKDOWNS[groupBy];
   if (titleKeyPrefix) return t(`${titleKeyPrefix}.${id}`);
-  if (role) return name || t(`roles.${role}`);
+  if (role) return describeStaff(t, { name, role });
   return name || t([`reports.${groupBy}.unnamed`, "reports.unnamed"]);
 }
 
