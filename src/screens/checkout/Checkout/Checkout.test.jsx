@@ -64,6 +64,16 @@ test("prices a typed weight", async () => {
   expect(getPayButton()).toHaveTextContent(/\$9\.00/);
 });
 
+test("shows the marked-down amount while weighing", async () => {
+  const product = buildProduct({ weighed: true, mainUnit: "kg", price: 1200 });
+  const offer = { type: "timed_discount", params: { discountPct: 30 }, productIds: [product.id] };
+  await renderCart({ product, records: { promotions: [buildPromotion(offer)] } });
+
+  await fillField("Weight", "0.750");
+
+  expect(screen.getByRole("button", { name: /^Add to cart/ })).toHaveTextContent(/\$6\.30/);
+});
+
 test("asks for the price of a product that has none", async () => {
   await renderCart({ product: buildProduct({ price: 0 }) });
 

@@ -4,14 +4,15 @@ import { object } from "yup";
 
 import Chip from "../../../../components/atoms/Chip/Chip";
 import FormField from "../../../../components/molecules/FormField/FormField";
+import { createCart, createProductLine } from "../../../../domain/cart";
 import { AppError } from "../../../../domain/errors";
 import { createQuantityField } from "../../../../domain/formFields";
-import { multiplyAmount } from "../../../../domain/money";
 import { parseDecimal } from "../../../../domain/numberInput";
 import { getVariantName } from "../../../../domain/products";
 import { QTY_PLACES, subtractQuantities } from "../../../../domain/quantities";
 import { useServices } from "../../../../hooks/useApp";
 import { useAppForm } from "../../../../hooks/useAppForm";
+import { useCartTotals } from "../../../../hooks/useCartTotals";
 import { useFormatters } from "../../../../hooks/useFormatters";
 import { useDevice, useScaleReading } from "../../../../hooks/useHardware";
 import ScaleDisplay from "../../../hardware/ScaleDisplay";
@@ -36,6 +37,7 @@ export default function WeighSheet({ selection, onAnswer, onClose }) {
   const typedText = form.watch("qty").trim();
   const netKg = hasScale && reading.kg !== null ? subtractQuantities(reading.kg, tareKg) : null;
   const qty = (typedText ? parseDecimal(typedText, QTY_PLACES) : netKg) ?? 0;
+  const amount = useLineAmount(selection, Math.max(qty, 0));
 
   return (
     <FormSheet
@@ -43,7 +45,7 @@ export default function WeighSheet({ selection, onAnswer, onClose }) {
       title={getVariantName(product, variant)}
       subtitle={t("checkout.pricePerUnit", { price: formatMoney(price), unit })}
       submitLabel={t("checkout.addToCart")}
-      submitValue={formatMoney(multiplyAmount(price, Math.max(qty, 0)))}
+      submitValue={formatMoney(amount)}
       onClose={onClose}
     >
       {hasScale && (
@@ -64,6 +66,13 @@ export default function WeighSheet({ selection, onAnswer, onClose }) {
       />
     </FormSheet>
   );
+}
+
+/** Returns the amount that the cart will show for `qty` of `selection`, after a timed discount. */
+function useLineAmount(selection, qty) {
+  const line = { ...createProductLine({ ...selection, qty }), unitPrice: selection.price };
+  const [{ amount, lineDiscount }] = useCartTotals({ ...createCart(), lines: [line] }).lines;
+  return amount - lineDiscount;
 }
 
 function TareChip({ reading, tareKg, onChange }) {
