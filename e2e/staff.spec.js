@@ -40,6 +40,17 @@ test("an invited cashier signs in on the owner's device and sells under their ow
   expect(await store.pullRecords("sales")).toMatchObject([{ cashierId: cashier.id }]);
 });
 
+test("a PIN can be typed on a computer's keyboard", async ({ page, store }) => {
+  await signIn(page, store.phone);
+  await openDrawerEntry(page, "Switch staff");
+  await pressButton(page, /^Sign in by phone/);
+  await page.getByRole("img", { name: "0 of 4 digits entered" }).waitFor();
+
+  await page.keyboard.type("246");
+
+  await expect(page.getByRole("img", { name: "3 of 4 digits entered" })).toBeVisible();
+});
+
 test("a phone that has its own store accepts an invitation at sign-in", async ({ page, store }) => {
   const { phone } = await createStore({ name: "Own Shop" });
   await store.api.staff.inviteStaffMember({ name: "Sam", phone, role: "clerk" });

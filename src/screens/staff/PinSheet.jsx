@@ -6,6 +6,7 @@ import AppText from "../../components/atoms/AppText/AppText";
 import Row from "../../components/atoms/Row/Row";
 import Keypad from "../../components/molecules/Keypad/Keypad";
 import Sheet from "../../components/molecules/Sheet/Sheet";
+import { useKeyDown } from "../../hooks/useKeyDown";
 import { describeError } from "../../i18n/errorText";
 import { PIN_LENGTH } from "../../storage/pins";
 import { useStyles } from "./styles";
@@ -27,6 +28,13 @@ export default function PinSheet({ onPin, children, ...props }) {
     setPin("");
   }
 
+  const deleteDigit = () => setPin(pin.slice(0, -1));
+
+  useKeyDown((key) => {
+    if (/^\d$/.test(key)) handleDigit(key);
+    if (key === "Backspace") deleteDigit();
+  });
+
   return (
     <Sheet {...props}>
       <Row
@@ -44,11 +52,7 @@ export default function PinSheet({ onPin, children, ...props }) {
       <AppText variant="caption" color="error" align="center" aria-live="assertive">
         {error ? describeError(t, error) : " "}
       </AppText>
-      <Keypad
-        hasDoubleZero={false}
-        onDigits={handleDigit}
-        onDelete={() => setPin(pin.slice(0, -1))}
-      />
+      <Keypad hasDoubleZero={false} onDigits={handleDigit} onDelete={deleteDigit} />
       {children}
     </Sheet>
   );
