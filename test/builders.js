@@ -72,6 +72,7 @@ export function buildPromotion(fields) {
     status: "active",
     startsAt: "2027-01-01T00:00:00.000Z",
     endsAt: "2027-02-01T00:00:00.000Z",
+    isDaily: false,
     aiGenerated: false,
     ...fields,
   };

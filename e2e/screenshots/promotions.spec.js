@@ -1,4 +1,4 @@
-import { getField, getText, pressButton, signIn } from "../support/actions";
+import { getField, pressButton, signIn } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
 
@@ -20,7 +20,7 @@ test("an evening promotion", async ({ page, store }) => {
   await page.getByRole("radio", { name: /^Buy some/ }).click();
   for (const name of ["Choose products", "Select these", "Done"]) await pressButton(page, name);
   await page.getByLabel("From", { exact: true }).fill("18:00");
-  await getText(page, /^This runs non-stop/).scrollIntoViewIfNeeded();
+  await page.getByRole("switch", { name: "Same hours every day" }).click();
   await captureScreen(page, "promotions/warnings");
 
   await page.getByRole("radio", { name: "Tonight" }).click();

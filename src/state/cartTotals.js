@@ -14,6 +14,7 @@ export function priceCart({ cart, store, member, memberLevels, promotions, now }
     promotions: [...promotions.values()],
     memberDiscountPct: level?.discountPct ?? 0,
     now,
+    timeZone: store.timeZone,
     manualDiscount: cart.manualDiscount,
     pointsDiscount: calculatePointsValue(Math.min(cart.pointsToRedeem, redeemablePoints), store),
     isTaxIncluded: store.isTaxIncluded,

@@ -1,4 +1,4 @@
-import { buildMember, buildProduct } from "../../test/builders";
+import { buildMember, buildProduct, buildPromotion } from "../../test/builders";
 import {
   getTotals,
   openTestRegister,
@@ -42,6 +42,26 @@ test("sells a held cart at its new quantity after a restart", async () => {
   await payCart(register);
 
   expect(listSales(register)).toMatchObject([{ total: 100, lines: [{ amount: 100 }] }]);
+});
+
+test.each([
+  ["2027-01-15T12:00:00Z", 50],
+  ["2027-01-15T19:00:00Z", 25],
+])("prices an evening markdown at %s as %i", async (time, expected) => {
+  const promotion = buildPromotion({
+    type: "timed_discount",
+    params: { discountPct: 50 },
+    productIds: [product.id],
+    startsAt: "2027-01-01T18:00:00.000Z",
+    isDaily: true,
+  });
+  const { register, server } = await openWithCart({
+    records: { products: [product], promotions: [promotion] },
+  });
+
+  server.clock.time = Date.parse(time);
+
+  expect(getTotals(register).total).toBe(expected);
 });
 
 test("refuses a quantity above 99,999", async () => {

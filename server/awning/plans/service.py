@@ -111,6 +111,7 @@ def _build_plan(localizer: Localizer, proposal: Proposal, poster_variation: int)
         product_ids=[] if proposal.is_storewide else [item.id for item in proposal.products],
         starts_at=_get_day_start(store, proposal.first_day),
         ends_at=_get_day_start(store, proposal.first_day + timedelta(days=proposal.day_count)),
+        is_daily=False,
         status=PromotionStatus.DRAFT,
         ai_generated=True,
     )

@@ -1,5 +1,6 @@
 """Poster copy, prices, dates and offers in one language and one store's currency."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime, time, timedelta
 from decimal import Decimal
@@ -85,12 +86,17 @@ class Localizer:
             # The window excludes `ends_at`.
             end -= timedelta(minutes=1)
 
+        if promotion.is_daily:
+            days = _join_range(self.format_day(moment.date()) for moment in (start, end))
+            hours = _join_range(self._format_time(moment, "time") for moment in (start, end))
+            template: str = self.messages["daily_window"]
+            return template.format(days=days, hours=hours)
         if has_hours:
             end_pattern_name = "time" if end.date() == start.date() else "day_and_time"
             texts = [self._format_time(start), self._format_time(end, end_pattern_name)]
         else:
             texts = [self.format_day(day) for day in dict.fromkeys([start.date(), end.date()])]
-        return prevent_line_breaks(" – ".join(map(prevent_line_breaks, texts)))
+        return _join_range(texts)
 
     def _format_time(self, local_time: datetime, pattern_name: str = "day_and_time") -> str:
         pattern = self.messages["time_patterns"][pattern_name]
@@ -105,3 +111,7 @@ def _get_offer_key(promotion: Promotion) -> str:
     if promotion.type == PromotionType.SPEND_OFF and promotion.params["isRepeatable"]:
         return "repeated_spend_off"
     return promotion.type
+
+
+def _join_range(texts: Iterable[str]) -> str:
+    return prevent_line_breaks(" – ".join(map(prevent_line_breaks, texts)))

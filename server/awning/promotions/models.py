@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid
+from sqlalchemy import ARRAY, Uuid, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from awning.database import EditableRecord
@@ -38,5 +38,7 @@ class Promotion(EditableRecord):
     product_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
+    # Limits each day of the window to the clock times of `starts_at` and `ends_at`.
+    is_daily: Mapped[bool] = mapped_column(default=False, server_default=false())
     status: Mapped[PromotionStatus] = mapped_column(default=PromotionStatus.DRAFT)
     ai_generated: Mapped[bool] = mapped_column(default=False)

@@ -39,6 +39,7 @@ class PromotionSchema(IdSchema):
     product_ids = fields.List(fields.UUID(), validate=validate.Length(max=MAX_PROMOTION_PRODUCTS))
     starts_at = TimeField()
     ends_at = TimeField()
+    is_daily = fields.Boolean()
     status = fields.Enum(PromotionStatus, by_value=True)
     ai_generated = fields.Boolean()
 

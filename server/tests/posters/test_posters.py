@@ -134,6 +134,16 @@ def test_offer_for_part_of_a_day_states_its_hours(create_store, ends_at, languag
     assert copy.splitlines()[2].split(" · ")[-1] == expected
 
 
+def test_daily_offer_states_its_days_and_its_hours(owner):
+    create_promotion(
+        owner, startsAt="2027-01-01T18:00:00Z", endsAt="2027-01-15T21:00:00Z", isDaily=True
+    )
+
+    copy = generate_poster(owner, "campaign")["copy"]
+
+    assert copy.splitlines()[2].endswith("Jan 1 – Jan 15, daily 6:00 PM – 9:00 PM")
+
+
 def test_count_promotion_shows_no_weighed_product(owner):
     products = [owner.create_product(name="Tea"), owner.create_product(**WEIGHED_FIELDS)]
     create_promotion(owner, **BUY_TWO_GET_ONE, productIds=[product["id"] for product in products])

@@ -1,5 +1,5 @@
 import { multiplyAmount, sumAmounts } from "../money";
-import { getPromotionStatus } from "../promotions";
+import { isPromotionInEffect } from "../promotions";
 import { applyDiscount, applySpendOff, sumNetAmounts } from "./cartDiscounts";
 import { applyLinePromotions } from "./linePromotions";
 import { applyTax } from "./tax";
@@ -17,12 +17,13 @@ export function calculateCartTotals({
   promotions,
   memberDiscountPct = 0,
   now,
+  timeZone,
   manualDiscount = null,
   pointsDiscount = 0,
   isTaxIncluded = true,
 }) {
   const activePromotions = promotions
-    .filter((promotion) => getPromotionStatus(promotion, now) === "active")
+    .filter((promotion) => isPromotionInEffect(promotion, now, timeZone))
     .sort((a, b) => compareText(a.id, b.id));
   const pricedLines = cartLines.map(priceLine);
   const lines = pricedLines.filter((line) => !line.swap).sort(compareLines);

@@ -69,6 +69,17 @@ test("publishes tonight from 18:00 to the store's midnight", async () => {
   ]);
 });
 
+test("publishes every evening as one promotion with daily hours", async () => {
+  const { server } = await renderEditor();
+  await pressButton("Every evening", "radio");
+
+  await pressButton("Publish");
+
+  expect(server.listRecords("promotions")).toMatchObject([
+    { isDaily: true, startsAt: "2027-01-16T00:00:00.000Z", endsAt: "2027-02-14T06:00:00.000Z" },
+  ]);
+});
+
 test("warns that a count promotion skips a weighed product", async () => {
   await renderEditor(`?productIds=${product.id},${apples.id}`);
   await pressButton(/^Kind of offer/);

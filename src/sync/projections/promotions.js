@@ -1,5 +1,5 @@
 const REQUIRED_FIELDS = ["type", "params", "startsAt", "endsAt"];
-const DEFAULTS = { name: "", productIds: [], status: "draft", aiGenerated: false };
+const DEFAULTS = { name: "", productIds: [], status: "draft", isDaily: false, aiGenerated: false };
 
 export const promotionProjections = {
   "promotion.save": (draft, { payload }) =>

@@ -2,11 +2,11 @@ import { useTranslation } from "react-i18next";
 
 import Card from "../../../components/atoms/Card/Card";
 import Row from "../../../components/atoms/Row/Row";
-import Banner from "../../../components/molecules/Banner/Banner";
 import ChipRow from "../../../components/molecules/ChipRow/ChipRow";
 import DateField from "../../../components/molecules/DateField/DateField";
 import FormField from "../../../components/molecules/FormField/FormField";
 import Section from "../../../components/molecules/Section/Section";
+import SwitchRow from "../../../components/molecules/SwitchRow/SwitchRow";
 import { useToday } from "../../../hooks/useToday";
 import { getPresetWindow, hasHoursAcrossDays, WINDOW_PRESETS } from "./promotionWindow";
 
@@ -56,7 +56,13 @@ export default function WindowFields({ form }) {
           {renderField("endTime", "time")}
         </Row>
         {hasHoursAcrossDays(values) && (
-          <Banner icon="time-outline" message={t("promotions.continuousWindow")} />
+          <FormField
+            form={form}
+            name="isDaily"
+            component={SwitchRow}
+            label={t("promotions.isDaily")}
+            hint={t(values.isDaily ? "promotions.dailyWindow" : "promotions.continuousWindow")}
+          />
         )}
       </Card>
     </Section>

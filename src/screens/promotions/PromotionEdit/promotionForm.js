@@ -3,7 +3,7 @@ import { array, boolean, lazy, object, string } from "yup";
 import { createAmountField, createDecimalField, createTextField } from "../../../domain/formFields";
 import { getStoreClockTime, getStoreDay } from "../../../domain/storeTime";
 import { listParamNames } from "../promotionTypes";
-import { convertToInstants } from "./promotionWindow";
+import { convertToInstants, hasHoursAcrossDays } from "./promotionWindow";
 
 const MAX_PRODUCTS = 5000;
 const DEFAULT_PARAMS = {
@@ -88,5 +88,6 @@ export function buildOfferValues(promotion, formatters) {
 
 export function buildPromotionFields(values, timeZone) {
   const { name, type, params, productIds } = values;
-  return { name, type, params, productIds, ...convertToInstants(values, timeZone) };
+  const isDaily = values.isDaily && hasHoursAcrossDays(values);
+  return { name, type, params, productIds, isDaily, ...convertToInstants(values, timeZone) };
 }

@@ -5,7 +5,7 @@ import {
   shiftDay,
 } from "../../../domain/storeTime";
 
-// The form holds a window as `{startDay, startTime, endDay, endTime}` in the store's time zone.
+// The form holds a window as `{startDay, startTime, endDay, endTime, isDaily}`, in store time.
 
 const START_OF_DAY = "00:00";
 // The form shows a window that ends at midnight as ending in the last minute of the day before.
@@ -14,22 +14,30 @@ const END_OF_DAY = "23:59";
 export const WINDOW_PRESETS = {
   today: { dayCount: 1, startTime: START_OF_DAY },
   evening: { dayCount: 1, startTime: "18:00" },
+  evenings: { dayCount: 30, startTime: "18:00", isDaily: true },
   week: { dayCount: 7, startTime: START_OF_DAY },
   month: { dayCount: 30, startTime: START_OF_DAY },
 };
 
 export function getPresetWindow(preset, today) {
-  const { dayCount, startTime } = WINDOW_PRESETS[preset];
-  return { startDay: today, startTime, endDay: shiftDay(today, dayCount - 1), endTime: END_OF_DAY };
+  const { dayCount, startTime, isDaily = false } = WINDOW_PRESETS[preset];
+  return {
+    startDay: today,
+    startTime,
+    endDay: shiftDay(today, dayCount - 1),
+    endTime: END_OF_DAY,
+    isDaily,
+  };
 }
 
-export function convertToWindow({ startsAt, endsAt }, timeZone) {
+export function convertToWindow({ startsAt, endsAt, isDaily = false }, timeZone) {
   const endTime = getStoreClockTime(endsAt, timeZone);
   return {
     startDay: getStoreDay(startsAt, timeZone),
     startTime: getStoreClockTime(startsAt, timeZone),
     endDay: getStoreDay(Date.parse(endsAt) - 1, timeZone),
     endTime: endTime === START_OF_DAY ? END_OF_DAY : endTime,
+    isDaily,
   };
 }
 
@@ -43,15 +51,17 @@ export function convertToInstants({ startDay, startTime, endDay, endTime }, time
   };
 }
 
-/** The hours of a `source` that starts late in one day repeat on the next free day. */
+/** A copy keeps daily hours, and moves a part of one day to the next free day. */
 export function getDuplicateWindow(source, today) {
+  const week = getPresetWindow("week", today);
+  if (source.isDaily) return { ...source, startDay: week.startDay, endDay: week.endDay };
   const isPartOfDay = source.startDay === source.endDay && source.startTime !== START_OF_DAY;
-  if (!isPartOfDay) return getPresetWindow("week", today);
+  if (!isPartOfDay) return week;
   const day = source.endDay < today ? today : shiftDay(source.endDay, 1);
   return { ...source, startDay: day, endDay: day };
 }
 
-/** Tells whether a window of several days has hours, which could be taken to repeat daily. */
+/** Tells whether a window of several days has hours, which may repeat daily. */
 export function hasHoursAcrossDays({ startDay, startTime, endDay, endTime }) {
   return startDay < endDay && (startTime !== START_OF_DAY || endTime !== END_OF_DAY);
 }

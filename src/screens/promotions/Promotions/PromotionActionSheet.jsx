@@ -5,6 +5,7 @@ import Button from "../../../components/atoms/Button/Button";
 import Card from "../../../components/atoms/Card/Card";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
 import Sheet from "../../../components/molecules/Sheet/Sheet";
+import { getEndingFields } from "../../../domain/promotions";
 import { useAction } from "../../../hooks/useAction";
 import { useNotices } from "../../../hooks/useApp";
 import { useConfirmedAction } from "../../../hooks/useConfirmedAction";
@@ -43,7 +44,7 @@ export default function PromotionActionSheet({ promotion, onClose }) {
   const [handleEnd] = useConfirmedAction(buildDialog("end"), () =>
     applyChange(
       "promotion.save",
-      { endsAt: new Date(register.engine.getTime()).toISOString() },
+      getEndingFields(promotion, register.engine.getTime(), register.getStore().timeZone),
       "promotions.end.done",
     ),
   );
