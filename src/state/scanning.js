@@ -10,6 +10,7 @@ import { MAX_BARCODE_LENGTH, MAX_NAME_LENGTH } from "../domain/limits";
 import { multiplyAmount, prorateAmount } from "../domain/money";
 import { getUnitPrice, listActiveVariants } from "../domain/products";
 import { divideToQuantity } from "../domain/quantities";
+import { convertKilograms, isWeightUnit } from "../domain/weights";
 import { createTaskQueue } from "../storage/taskQueue";
 import { changeCart } from "./cart";
 import { enqueueOperation } from "./operations";
@@ -58,7 +59,7 @@ export function addSelection(register, selection) {
 export function findScannedSelection(register, text) {
   const { barcode, weight } = parseScannedText(text);
   const match = register.findByBarcode(barcode);
-  if (match) return { ...match, qty: (match.product.weighed && weight) || undefined };
+  if (match) return { ...match, qty: convertLabelWeight(match.product, weight) };
   const label = parseScaleLabel(barcode, register.getStore().scaleLabelLayout);
   return label ? findLabelSelection(register, label) : null;
 }
@@ -153,9 +154,15 @@ function findLabelSelection(register, { itemCode, weight, amount }) {
     throw new AppError("unknown_scale_item", message, { details: { itemCode } });
   }
   const [variant] = listActiveVariants(product);
-  if (!amount) return { product, variant, qty: (product.weighed && weight) || undefined };
+  const qty = convertLabelWeight(product, weight);
+  if (!amount) return { product, variant, qty };
   if (!product.weighed) return { product, variant, qty: 1, price: amount, fixedAmount: amount };
-  return { product, variant, fixedAmount: amount, ...priceLabel(product, variant, weight, amount) };
+  return { product, variant, fixedAmount: amount, ...priceLabel(product, variant, qty, amount) };
+}
+
+/** Returns a label's `kg` in the main unit of `product`, or undefined if it has no such value. */
+function convertLabelWeight({ weighed, mainUnit }, kg) {
+  return kg && weighed && isWeightUnit(mainUnit) ? convertKilograms(kg, mainUnit) : undefined;
 }
 
 /** Returns a quantity and a unit price whose product is the label's printed `amount`. */

@@ -25,6 +25,7 @@ from awning.imports.unit_columns import (
     extract_units,
     find_unit_problem,
 )
+from awning.intakes.recognition.vocabulary import UNITS_BY_WORD
 from awning.limits import MAX_AMOUNT, MAX_NAME_LENGTH, MAX_QTY
 
 OPTION_NUMBERS = (1, 2, 3)
@@ -76,6 +77,8 @@ INHERITED_FIELDS = ("name", "category", *(name_field for name_field, _ in OPTION
 COLOR_OPTION = re.compile("colou?r|颜色", re.IGNORECASE)
 # Square writes "Parent > Child (TOKEN)".
 CATEGORY_DECORATION = re.compile(r"^.* > | \([A-Z0-9]{24}\)")
+
+WEIGHT_UNITS = ("kg", "lb", "斤")
 
 
 @dataclass(slots=True)
@@ -131,6 +134,7 @@ def read_product_rows(sheet: Sheet, currency_decimals: int) -> list[ProductRow]:
         else:
             attrs = _extract_attrs(values, len(variations_by_name[values["name"]]) > 1)
             units = extract_units(values, unit_groups)
+            values |= _infer_weighing(values)
             rows.append(ProductRow(row=row_number, attrs=attrs, units=units, **values))
             _restore_leading_zeros(sheet, rows[-1])
     return _remove_duplicates(sheet, rows)
@@ -186,6 +190,13 @@ def _collect_inherited_values(sheet: Sheet) -> dict[str, dict[str, Any]]:
             if handle and 0 < len(str(cell)) <= MAX_NAME_LENGTH:
                 values_by_handle[str(handle)].setdefault(field_name, str(cell))
     return values_by_handle
+
+
+def _infer_weighing(values: dict[str, Any]) -> dict[str, Any]:
+    """A unit of weight, in any spelling, makes a product weighed unless the row says otherwise."""
+    unit = UNITS_BY_WORD.get(values.get("main_unit", "").casefold())
+    is_weighed = unit in WEIGHT_UNITS and values.get("weighed", True)
+    return {"weighed": True, "main_unit": unit} if is_weighed else {}
 
 
 def _extract_attrs(values: dict[str, Any], has_variations: bool) -> dict[str, str]:

@@ -76,6 +76,8 @@ class ProductPlanner:
     def plan_update(self, product: Product, match: ProductMatch) -> None:
         rows = match.rows
         values = self._get_product_values(rows[0][0])
+        if values.get("weighed") and not product.weighed:
+            values.setdefault("main_unit", "kg")
         values["price"] = _choose_product_price(product, rows)
         steps = [
             step

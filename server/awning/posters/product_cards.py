@@ -36,7 +36,8 @@ def build_product_card(
     templates = localizer.messages["prices"]
     price_text = localizer.format_money(price)
     if product.weighed:
-        price_text = templates["per_kg"].format(price=price_text)
+        unit = localizer.messages["units"].get(product.main_unit, product.main_unit)
+        price_text = f"{price_text}/{unit}"
     if len(prices) > 1:
         price_text = templates["lowest"].format(price=price_text)
     regular_text = templates["regular"].format(price=localizer.format_money(regular_price))

@@ -32,6 +32,22 @@ def test_stock_becomes_an_opening_count(owner, post_file):
     assert [(move.qty, move.adjustment_reason) for move in moves] == [(8, "opening")]
 
 
+@pytest.mark.parametrize(("unit", "expected"), [("斤", "斤"), ("公斤", "kg"), ("LBS", "lb")])
+def test_unit_of_weight_makes_a_product_weighed(owner, post_file, unit, expected):
+    post_file(f"Name,Price,Unit\nPlums,2.50,{unit}")
+
+    [product] = owner.pull("products")
+    assert (product["weighed"], product["mainUnit"]) == (True, expected)
+
+
+def test_product_that_becomes_weighed_is_priced_per_kilogram(owner, post_file):
+    post_file("Name,Price\nPlums,2.50")
+
+    post_file("Name,Price,Sold by weight\nPlums,2.50,Y")
+
+    assert [product["mainUnit"] for product in owner.pull("products")] == ["kg"]
+
+
 def test_imported_product_sells(owner, post_file):
     post_file(PRODUCT_LIST)
     product = owner.pull("products")[0]

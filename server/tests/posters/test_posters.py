@@ -144,6 +144,12 @@ def test_daily_offer_states_its_days_and_its_hours(owner):
     assert copy.splitlines()[2].endswith("Jan 1 – Jan 15, daily 6:00 PM – 9:00 PM")
 
 
+def test_weighed_product_is_priced_in_its_own_unit(owner):
+    product = owner.create_product(**WEIGHED_FIELDS | {"mainUnit": "lb"}, price=299)
+
+    assert "$2.99/lb" in generate_poster(owner, productId=product["id"])["copy"]
+
+
 def test_count_promotion_shows_no_weighed_product(owner):
     products = [owner.create_product(name="Tea"), owner.create_product(**WEIGHED_FIELDS)]
     create_promotion(owner, **BUY_TWO_GET_ONE, productIds=[product["id"] for product in products])

@@ -3,13 +3,9 @@ import { Big } from "big.js";
 import { COST_EXTRA_PLACES } from "../productSchema";
 import { QTY_PLACES } from "../quantities";
 import { listActiveUnits, STANDARD_UNITS } from "../units";
+import { getWeightFactor, isWeightUnit } from "../weights";
 
 const BULK_UNITS = ["box", "case", "carton", "tray", "dozen"];
-const KILOGRAMS_BY_UNIT = new Map([
-  ["g", 0.001],
-  ["lb", 0.45359237],
-  ["斤", 0.5],
-]);
 
 /** Returns every `{unit, factor}` that `product` can be received in, the main unit first. */
 export function listIntakeUnits(product) {
@@ -25,7 +21,9 @@ export function resolveIntakeUnit(line, product, knownFactor) {
   const { noteUnit } = line;
   const units = listIntakeUnits(product);
   const [mainUnit, ...secondaryUnits] = units;
-  if (product.mainUnit === "kg" && KILOGRAMS_BY_UNIT.has(noteUnit)) return convertToKilograms(line);
+  if (noteUnit !== product.mainUnit && [noteUnit, product.mainUnit].every(isWeightUnit)) {
+    return convertWeight(line, product.mainUnit);
+  }
   if (knownFactor) {
     const unit = units.find(({ factor }) => factor === knownFactor);
     return unit ?? { unit: getCustomUnit(line, product), factor: knownFactor };
@@ -44,8 +42,8 @@ export function getCustomUnit({ noteUnit }, product) {
 }
 
 /** Returns the main unit that a note's unit implies for a new product, or null. */
-export function suggestMainUnit({ noteUnit }) {
-  if (KILOGRAMS_BY_UNIT.has(noteUnit)) return "kg";
+export function suggestMainUnit({ noteUnit }, usualWeightUnit) {
+  if (isWeightUnit(noteUnit)) return usualWeightUnit;
   return STANDARD_UNITS.includes(noteUnit) && !BULK_UNITS.includes(noteUnit) ? noteUnit : null;
 }
 
@@ -60,13 +58,13 @@ export function roundUnitCost(value) {
   return Big(value).round(COST_EXTRA_PLACES).toNumber();
 }
 
-function convertToKilograms({ noteUnit, qty, cost }) {
-  const kilograms = Big(KILOGRAMS_BY_UNIT.get(noteUnit));
+function convertWeight({ noteUnit, qty, cost }, unit) {
+  const weightFactor = getWeightFactor(noteUnit, unit);
   return {
-    unit: "kg",
-    noteUnit: "kg",
+    unit,
+    noteUnit: unit,
     factor: 1,
-    qty: qty && kilograms.times(qty).round(QTY_PLACES).toNumber(),
-    cost: cost && roundUnitCost(Big(cost).div(kilograms)),
+    qty: qty && weightFactor.times(qty).round(QTY_PLACES).toNumber(),
+    cost: cost && roundUnitCost(Big(cost).div(weightFactor)),
   };
 }

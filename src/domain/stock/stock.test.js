@@ -17,6 +17,7 @@ test.each([
   ["piece", WATER, { unit: "bottle", factor: 1 }],
   ["case", TEA, { unit: "case", factor: null }],
   ["斤", CHERRIES, { unit: "kg", qty: 2, cost: 1200 }],
+  ["kg", { ...CHERRIES, mainUnit: "斤" }, { unit: "斤", qty: 8, cost: 300 }],
 ])("resolves the note unit %s (case %#)", (noteUnit, product, expected) => {
   expect(buildLine(product, { noteUnit, qty: 4, cost: 600 })).toMatchObject(expected);
 });

@@ -1,10 +1,10 @@
-import { Big } from "big.js";
 import { Buffer } from "buffer";
+
+import { getWeightFactor } from "../../domain/weights";
 
 // A reading is `{status, grams}`. `status` is "stable", "moving" or "outOfRange", and `grams` is
 // null when the frame holds no weight.
 
-const GRAMS_PER_UNIT = { kg: "1000", g: "1", lb: "453.59237" };
 const OUT_OF_RANGE = { status: "outOfRange", grams: null };
 // Longer than any frame, so that junk cannot grow the buffer.
 const MAX_PENDING_LENGTH = 64;
@@ -67,6 +67,7 @@ export function createFrameParser({ byteMask, framePattern, parseFrame }) {
 }
 
 function buildReading(isStable, sign, value, unit) {
-  const grams = Big(value).times(GRAMS_PER_UNIT[unit.toLowerCase()]).round().toNumber();
+  // Unrounded grams convert back to exactly the pounds that the scale shows.
+  const grams = getWeightFactor(unit.toLowerCase(), "g").times(value).toNumber();
   return { status: isStable ? "stable" : "moving", grams: sign === "-" ? 0 - grams : grams };
 }

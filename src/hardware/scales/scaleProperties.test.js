@@ -21,10 +21,10 @@ describe.each(Object.keys(SCALE_PROTOCOLS))("the %s parser", (name) => {
     ),
   );
 
-  test("reads only whole grams from damaged frames", () => {
+  test("reads only finite weights from damaged frames", () => {
     const checkChunks = (chunks) => {
       const readings = chunks.flatMap(createFrameParser(SCALE_PROTOCOLS[name]));
-      expect(readings.filter(({ grams }) => !Number.isInteger(grams ?? 0))).toEqual([]);
+      expect(readings.filter(({ grams }) => !Number.isFinite(grams ?? 0))).toEqual([]);
     };
     assert(property(damagedChunks, checkChunks), OPTIONS);
   });

@@ -2,14 +2,15 @@ import { useTranslation } from "react-i18next";
 
 import AppText from "../../components/atoms/AppText/AppText";
 import Stack from "../../components/atoms/Stack/Stack";
+import { convertKilograms } from "../../domain/weights";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useLayout } from "../../theme";
 import DeviceProblem from "./DeviceProblem";
 import StatusPill from "./StatusPill";
 import { useStyles } from "./styles";
 
-/** A live scale `reading`, with what to do next. `children` go below it. */
-export default function ScaleDisplay({ reading, children }) {
+/** A live scale `reading` in `unit`, with what to do next. `children` go below it. */
+export default function ScaleDisplay({ reading, unit = "kg", children }) {
   const { t } = useTranslation();
   const { isShort } = useLayout();
   const styles = useStyles();
@@ -29,7 +30,7 @@ export default function ScaleDisplay({ reading, children }) {
         variant={isShort ? "headline" : "display"}
         color={status === "stable" ? "text" : "secondary"}
       >
-        {reading.kg === null ? "—" : formatQuantity(reading.kg, "kg")}
+        {reading.kg === null ? "—" : formatQuantity(convertKilograms(reading.kg, unit), unit)}
       </AppText>
       <AppText variant="caption" color="secondary" align="center">
         {t(`weighing.hints.${status}`)}

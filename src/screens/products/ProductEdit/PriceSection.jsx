@@ -12,25 +12,22 @@ import { COST_EXTRA_PLACES, TAX_PCT_PLACES } from "../../../domain/productSchema
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useIsOnline, useStoreSettings } from "../../../hooks/useRegister";
 import MoneyField from "../../shared/MoneyField";
+import WeighingFields, { usePriceLabel } from "../../shared/WeighingFields";
 
 export default function PriceSection({ form }) {
   const { t } = useTranslation();
   const { isTaxIncluded } = useStoreSettings();
   const isOnline = useIsOnline();
   const { control, costQuery } = form;
-  const weighed = useWatch({ control, name: "weighed" });
+  const priceLabel = usePriceLabel(form);
   const isCostLoaded = !costQuery || costQuery.data !== undefined;
 
   return (
     <Section title={t("products.pricing")}>
       <Card>
+        <WeighingFields form={form} />
         <Row gap="md" align="flex-start">
-          <MoneyField
-            isFlexible
-            form={form}
-            name="price"
-            label={t(weighed ? "checkout.pricePerKg" : "common.price")}
-          />
+          <MoneyField isFlexible form={form} name="price" label={priceLabel} />
           <MoneyField
             isFlexible
             form={form}

@@ -163,6 +163,17 @@ test("prices a weighed product by the kilogram", async () => {
   expect(listPayloads(app)).toMatchObject([{ weighed: true, mainUnit: "kg", scaleItemCode: "42" }]);
 });
 
+test("prices a weighed product by the pound", async () => {
+  const app = await renderForm(BUN);
+
+  await turnOnSwitch("Sold by weight");
+  await pressButton("Per lb", "radio");
+  await fillField("Price per lb", "2.99");
+  await pressButton("Save product");
+
+  expect(listPayloads(app)).toMatchObject([{ weighed: true, mainUnit: "lb", price: 299 }]);
+});
+
 test("asks before losing a removed size", async () => {
   await renderForm(TEE);
 

@@ -8,8 +8,6 @@ import Row from "../../../components/atoms/Row/Row";
 import FormField from "../../../components/molecules/FormField/FormField";
 import ListRow from "../../../components/molecules/ListRow/ListRow";
 import Section from "../../../components/molecules/Section/Section";
-import SwitchRow from "../../../components/molecules/SwitchRow/SwitchRow";
-import { listNicheUnits } from "../../../domain/niches";
 import { parseDecimal } from "../../../domain/numberInput";
 import { MAX_UNIT_CONVERSIONS } from "../../../domain/productSchema";
 import { useFormatters } from "../../../hooks/useFormatters";
@@ -22,28 +20,16 @@ const NEW_UNIT = { secondaryUnit: "box", factor: "", price: "", barcode: "" };
 
 export default function UnitsSection({ form }) {
   const { t } = useTranslation();
-  const { category, scaleLabelLayout } = useStoreSettings();
+  const { scaleLabelLayout } = useStoreSettings();
   const { control } = form;
   const { fields, append, remove } = useFieldArray({ control, name: "units" });
   const weighed = useWatch({ control, name: "weighed" });
   // A scale also prints labels for counted goods, such as a tray of buns.
   const hasScaleCode = weighed || Boolean(scaleLabelLayout || form.getValues("scaleItemCode"));
 
-  function handleWeighedChange(isWeighed) {
-    const { mainUnit } = form.formState.defaultValues;
-    const countedUnit = mainUnit === "kg" ? listNicheUnits(category)[0] : mainUnit;
-    form.changeValue("weighed", isWeighed);
-    form.changeValue("mainUnit", isWeighed ? "kg" : countedUnit);
-  }
-
   return (
     <Section title={t("products.units")}>
       <Card>
-        <SwitchRow
-          label={t("checkout.soldByWeight")}
-          value={weighed}
-          onChange={handleWeighedChange}
-        />
         {!weighed && (
           <FormField
             form={form}

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { v4 as generateId } from "uuid";
 import { object } from "yup";
@@ -17,6 +18,7 @@ import {
   hasSizedGoods,
   MAX_VARIANTS,
 } from "../../../domain/variantMatrix";
+import { findUsualWeightUnit, isWeightUnit, listWeightUnits } from "../../../domain/weights";
 import { useAppForm } from "../../../hooks/useAppForm";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useRegister, useStoreSettings } from "../../../hooks/useRegister";
@@ -29,8 +31,10 @@ export default function NewProductSheet({ line, name, sizes, onCreate, onClose }
   const { t } = useTranslation();
   const register = useRegister();
   const { formatMoney, formatUnit } = useFormatters();
-  const { currencyDecimals, category } = useStoreSettings();
+  const { currencyDecimals, category, country } = useStoreSettings();
   const barcode = findLineBarcode(line);
+  const [weightUnit] = useState(() => findUsualWeightUnit(register.getRecords().products));
+  const units = [...new Set([...STANDARD_UNITS, ...listWeightUnits(country), weightUnit])];
 
   // A scanned barcode identifies one variant, so its product starts with no options.
   const hasOptionFields = sizes.length > 0 || (hasSizedGoods(category) && !barcode);
@@ -42,7 +46,7 @@ export default function NewProductSheet({ line, name, sizes, onCreate, onClose }
     defaultValues: {
       name,
       price: "",
-      mainUnit: suggestMainUnit(line) ?? listNicheUnits(category)[0],
+      mainUnit: suggestMainUnit(line, weightUnit) ?? listNicheUnits(category)[0],
       optionTexts: { size: sizes.join(", "), color: "" },
     },
     async onSubmit({ optionTexts, ...values }) {
@@ -54,7 +58,12 @@ export default function NewProductSheet({ line, name, sizes, onCreate, onClose }
       }
       const barcodes = barcode && drafts.length === 1 ? [barcode] : [];
       const variants = drafts.map(({ id, attrs }) => ({ id, attrs, barcodes }));
-      const payload = { id: generateId(), ...values, weighed: values.mainUnit === "kg", variants };
+      const payload = {
+        id: generateId(),
+        ...values,
+        weighed: isWeightUnit(values.mainUnit),
+        variants,
+      };
       await enqueueOperation(register, "product.save", payload);
       onCreate(register.getRecords().products.get(payload.id));
     },
@@ -84,7 +93,7 @@ export default function NewProductSheet({ line, name, sizes, onCreate, onClose }
           name="mainUnit"
           component={SelectField}
           label={t("intakes.soldBy")}
-          options={STANDARD_UNITS.map((unit) => ({ value: unit, label: formatUnit(unit) }))}
+          options={units.map((unit) => ({ value: unit, label: formatUnit(unit) }))}
         />
       </Row>
       {hasOptionFields &&

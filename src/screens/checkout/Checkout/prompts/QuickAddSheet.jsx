@@ -4,7 +4,6 @@ import { object } from "yup";
 import Row from "../../../../components/atoms/Row/Row";
 import Banner from "../../../../components/molecules/Banner/Banner";
 import FormField from "../../../../components/molecules/FormField/FormField";
-import SwitchRow from "../../../../components/molecules/SwitchRow/SwitchRow";
 import { createAmountField, createTextField } from "../../../../domain/formFields";
 import { listNicheUnits } from "../../../../domain/niches";
 import { useAppForm } from "../../../../hooks/useAppForm";
@@ -12,6 +11,7 @@ import { usePermission, useRegister, useStoreSettings } from "../../../../hooks/
 import { quickAddProduct } from "../../../../state/scanning";
 import FormSheet from "../../../shared/FormSheet";
 import MoneyField from "../../../shared/MoneyField";
+import WeighingFields, { usePriceLabel } from "../../../shared/WeighingFields";
 
 export default function QuickAddSheet({ prompt, onClose }) {
   const { barcode, name = "", catalogRef = null, qty, isLookupSkipped } = prompt;
@@ -26,13 +26,19 @@ export default function QuickAddSheet({ prompt, onClose }) {
       price: createAmountField(currencyDecimals, { isPositive: true }),
       cost: createAmountField(currencyDecimals, { isRequired: false, extraPlaces: 2 }),
     }),
-    defaultValues: { name, price: "", cost: "", weighed: false },
+    defaultValues: {
+      name,
+      price: "",
+      cost: "",
+      weighed: false,
+      mainUnit: listNicheUnits(category)[0],
+    },
     async onSubmit(values) {
-      const mainUnit = values.weighed ? "kg" : listNicheUnits(category)[0];
-      await quickAddProduct(register, { ...values, mainUnit, barcode, catalogRef, qty });
+      await quickAddProduct(register, { ...values, barcode, catalogRef, qty });
       onClose();
     },
   });
+  const priceLabel = usePriceLabel(form);
 
   return (
     <FormSheet
@@ -59,19 +65,14 @@ export default function QuickAddSheet({ prompt, onClose }) {
           autoFocus={Boolean(name)}
           form={form}
           name="price"
-          label={t(form.watch("weighed") ? "checkout.pricePerKg" : "common.price")}
+          label={priceLabel}
           onSubmitEditing={form.submitForm}
         />
         {canSeeCost && (
           <MoneyField isFlexible form={form} name="cost" label={t("checkout.optionalCost")} />
         )}
       </Row>
-      <FormField
-        form={form}
-        name="weighed"
-        component={SwitchRow}
-        label={t("checkout.soldByWeight")}
-      />
+      <WeighingFields form={form} />
     </FormSheet>
   );
 }

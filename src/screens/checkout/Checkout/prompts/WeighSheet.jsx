@@ -10,6 +10,7 @@ import { createQuantityField } from "../../../../domain/formFields";
 import { parseDecimal } from "../../../../domain/numberInput";
 import { getVariantName } from "../../../../domain/products";
 import { QTY_PLACES, subtractQuantities } from "../../../../domain/quantities";
+import { convertKilograms, isWeightUnit } from "../../../../domain/weights";
 import { useServices } from "../../../../hooks/useApp";
 import { useAppForm } from "../../../../hooks/useAppForm";
 import { useCartTotals } from "../../../../hooks/useCartTotals";
@@ -21,22 +22,24 @@ import FormSheet from "../../../shared/FormSheet";
 /** Takes the weight from the scale, less the tare, unless one is typed. */
 export default function WeighSheet({ selection, onAnswer, onClose }) {
   const { product, variant, price } = selection;
+  const { mainUnit } = product;
   const { t } = useTranslation();
   const { scale } = useServices();
   const { formatMoney, formatUnit } = useFormatters();
-  const hasScale = useDevice("scale") !== null && product.mainUnit === "kg";
+  const hasScale = useDevice("scale") !== null && isWeightUnit(mainUnit);
   const reading = useScaleReading();
   const [tareKg, setTareKg] = useState(0);
   const form = useAppForm({
     schema: object({ qty: createQuantityField({ weighed: true, isRequired: !hasScale }) }),
     defaultValues: { qty: "" },
-    onSubmit: ({ qty }) => onAnswer({ qty: qty ?? readNetWeight(scale, tareKg) }),
+    onSubmit: ({ qty }) => onAnswer({ qty: qty ?? readNetWeight(scale, tareKg, mainUnit) }),
   });
 
-  const unit = formatUnit(product.mainUnit);
+  const unit = formatUnit(mainUnit);
   const typedText = form.watch("qty").trim();
   const netKg = hasScale && reading.kg !== null ? subtractQuantities(reading.kg, tareKg) : null;
-  const qty = (typedText ? parseDecimal(typedText, QTY_PLACES) : netKg) ?? 0;
+  const scaleQty = netKg && convertKilograms(netKg, mainUnit);
+  const qty = (typedText ? parseDecimal(typedText, QTY_PLACES) : scaleQty) ?? 0;
   const amount = useLineAmount(selection, Math.max(qty, 0));
 
   return (
@@ -49,8 +52,8 @@ export default function WeighSheet({ selection, onAnswer, onClose }) {
       onClose={onClose}
     >
       {hasScale && (
-        <ScaleDisplay reading={{ ...reading, kg: netKg }}>
-          <TareChip reading={reading} tareKg={tareKg} onChange={setTareKg} />
+        <ScaleDisplay reading={{ ...reading, kg: netKg }} unit={mainUnit}>
+          <TareChip reading={reading} tareKg={tareKg} unit={mainUnit} onChange={setTareKg} />
         </ScaleDisplay>
       )}
       <FormField
@@ -75,11 +78,12 @@ function useLineAmount(selection, qty) {
   return amount - lineDiscount;
 }
 
-function TareChip({ reading, tareKg, onChange }) {
+function TareChip({ reading, tareKg, unit, onChange }) {
   const { t } = useTranslation();
   const { formatQuantity } = useFormatters();
   if (tareKg > 0) {
-    const label = t("weighing.clearTare", { weight: formatQuantity(tareKg, "kg") });
+    const weight = formatQuantity(convertKilograms(tareKg, unit), unit);
+    const label = t("weighing.clearTare", { weight });
     return <Chip icon="close" label={label} onPress={() => onChange(0)} />;
   }
   return (
@@ -92,8 +96,8 @@ function TareChip({ reading, tareKg, onChange }) {
   );
 }
 
-function readNetWeight(scale, tareKg) {
-  const netKg = subtractQuantities(scale.read(), tareKg);
-  if (netKg <= 0) throw new AppError("no_stable_weight", `netKg=${netKg} is not positive`);
-  return netKg;
+function readNetWeight(scale, tareKg, unit) {
+  const qty = convertKilograms(subtractQuantities(scale.read(), tareKg), unit);
+  if (qty <= 0) throw new AppError("no_stable_weight", `net qty=${qty} is not positive`);
+  return qty;
 }
