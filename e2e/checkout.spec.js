@@ -9,6 +9,7 @@ import {
   pressButton,
   scanCode,
   signIn,
+  waitForAnimations,
   waitUntilSynced,
 } from "./support/actions";
 import { expect, test } from "./support/fixtures";
@@ -108,6 +109,19 @@ test("a covered list renders no more rows than a visible one", async ({ page }) 
   await expect(getButton(page, "Back")).toBeVisible();
 
   expect(await page.getByText(/^\d\d-\d{6}$/).count()).toBeLessThan(40);
+});
+
+test("a tall sheet keeps its position when the window shrinks", async ({ page, store }) => {
+  await signIn(page, store.phone);
+  await pressButton(page, "Add member");
+  const closeButton = getButton(page, "Close");
+  await waitForAnimations(page);
+  const { y: initialY } = await closeButton.boundingBox();
+
+  await page.setViewportSize({ width: 360, height: 640 });
+  await waitForAnimations(page);
+
+  expect((await closeButton.boundingBox()).y).toBeCloseTo(initialY, 0);
 });
 
 test("a second tab waits until the first one closes", async ({ page, store }) => {

@@ -2,6 +2,8 @@ import { expect } from "@playwright/test";
 
 import { readSignInCode } from "./storeClient";
 
+const MAX_ANIMATION_MS = 450;
+
 // Hidden tabs and the screens below the current one stay mounted, so these locators skip them.
 
 export function getButton(page, name) {
@@ -61,6 +63,11 @@ export async function payInCash(page) {
   await pressButton(page, /^Pay /);
   await pressButton(page, "Complete sale");
   await expect(getButton(page, "New sale")).toBeVisible();
+}
+
+/** The app's animations run in JavaScript and signal no end. */
+export function waitForAnimations(page) {
+  return page.waitForTimeout(MAX_ANIMATION_MS);
 }
 
 export function waitUntilSynced(page) {

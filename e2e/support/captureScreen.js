@@ -1,3 +1,5 @@
+import { waitForAnimations } from "./actions";
+
 const PHONE = { width: 390, height: 844 };
 const VARIANTS = {
   phone: { viewport: PHONE, colorScheme: "light", language: "en" },
@@ -5,8 +7,6 @@ const VARIANTS = {
   chinese: { viewport: PHONE, colorScheme: "light", language: "zh" },
   tablet: { viewport: { width: 1180, height: 820 }, colorScheme: "light", language: "en" },
 };
-// Longer than the app's animations, which run in JavaScript and signal no end.
-const ANIMATION_DURATION_MS = 450;
 
 async function applyVariant(page, { viewport, colorScheme, language }) {
   await page.setViewportSize(viewport);
@@ -15,7 +15,7 @@ async function applyVariant(page, { viewport, colorScheme, language }) {
     (code) => globalThis.awningDev.i18n.changeLanguage(code).then(() => {}),
     language,
   );
-  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await waitForAnimations(page);
 }
 
 /**

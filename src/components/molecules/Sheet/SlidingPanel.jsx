@@ -27,29 +27,36 @@ export default function SlidingPanel({ isTall, onClose, children }) {
       style={styles.panelArea}
       onLayout={({ nativeEvent }) => setAvailableHeight(nativeEvent.layout.height)}
     >
-      <BottomSheet
-        ref={sheetRef}
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        // An unclipped container cannot be scrolled by a field that takes the focus early.
-        detached
-        enablePanDownToClose
-        enableOverDrag={false}
-        enableContentPanningGesture={false}
-        animationConfigs={animation}
-        backgroundComponent={PanelBackground}
-        handleComponent={PanelHandle}
-        onClose={handleDraggedDown}
-      >
-        <BottomSheetView>
-          <View
-            style={{ maxHeight, height: isTall ? maxHeight : "auto", paddingBottom: insets.bottom }}
-          >
-            {children}
-          </View>
-        </BottomSheetView>
-      </BottomSheet>
+      {/* The library loses its position if its container shrinks before its content does. */}
+      <View style={[styles.sheetContainer, { height: availableHeight }]}>
+        <BottomSheet
+          ref={sheetRef}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          // An unclipped container cannot be scrolled by a field that takes the focus early.
+          detached
+          enablePanDownToClose
+          enableOverDrag={false}
+          enableContentPanningGesture={false}
+          animationConfigs={animation}
+          backgroundComponent={PanelBackground}
+          handleComponent={PanelHandle}
+          onClose={handleDraggedDown}
+        >
+          <BottomSheetView>
+            <View
+              style={{
+                maxHeight,
+                height: isTall ? maxHeight : "auto",
+                paddingBottom: insets.bottom,
+              }}
+            >
+              {children}
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { createStyles } from "../../../theme";
 export const useStyles = createStyles(({ colors, spacing, radius, sizes, shadows }) => ({
   backdrop: { position: "absolute", inset: 0, backgroundColor: colors.backdrop },
   panelArea: { flex: 1, pointerEvents: "box-none" },
+  sheetContainer: { position: "absolute", width: "100%", pointerEvents: "box-none" },
   panelBackground: {
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
