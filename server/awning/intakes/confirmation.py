@@ -1,17 +1,20 @@
 """Receives goods: moves stock, averages cost and remembers the supplier's wording."""
 
 from collections import defaultdict
+from collections.abc import Iterable
 from decimal import Decimal
 from uuid import UUID
 
+from sqlalchemy import func, select
+
 from awning.errors import ApiError, build_validation_error
 from awning.extensions import db
-from awning.intakes.matching import save_alias
+from awning.intakes.matching import save_aliases
 from awning.intakes.models import Intake, IntakeStatus, Supplier
 from awning.intakes.purchases import deduct_received_items
 from awning.intakes.schemas import IntakeLineSchema
 from awning.inventory.ledger import build_move, get_stock_levels, record_counts, record_moves
-from awning.inventory.models import MoveReason, StockMove
+from awning.inventory.models import MoveReason, StockLevel, StockMove
 from awning.inventory.service import get_variants
 from awning.limits import MAX_AMOUNT
 from awning.money import round_amount
@@ -34,11 +37,13 @@ def confirm_intake(context: OperationContext, payload: Payload) -> None:
     for line in lines:
         product = _get_line_product(line, variants)
         moves_by_product[product] += _build_line_moves(context, intake, line, variants)
-        save_alias(context, intake.supplier_id, line, product)
         amount = None if line["cost"] is None else round_amount(line["qty"] * line["cost"])
         line.update(name=product.name, product_id=product.id, amount=amount)
+    save_aliases(context, intake.supplier_id, lines)
+    stock_quantities = _sum_counted_stock(context.store_id, moves_by_product)
     for product, product_moves in moves_by_product.items():
-        _update_average_cost(context, product, product_moves)
+        stock_qty = stock_quantities.get(product.id, Decimal(0))
+        _update_average_cost(context, product, stock_qty, product_moves)
     moves = [move for product_moves in moves_by_product.values() for move in product_moves]
     record_moves(context.store_id, moves)
     deduct_received_items(context.store_id, moves)
@@ -102,13 +107,25 @@ def _build_line_moves(
     return moves
 
 
+def _sum_counted_stock(store_id: UUID, products: Iterable[Product]) -> dict[UUID, Decimal]:
+    query = (
+        select(Variant.product_id, func.sum(StockLevel.qty))
+        .join(StockLevel, (StockLevel.store_id == store_id) & (StockLevel.id == Variant.id))
+        .where(
+            Variant.store_id == store_id,
+            Variant.product_id.in_([product.id for product in products]),
+            StockLevel.first_stocked_at.is_not(None),
+        )
+        .group_by(Variant.product_id)
+    )
+    return dict(db.session.execute(query).all())
+
+
 def _update_average_cost(
-    context: OperationContext, product: Product, moves: list[StockMove]
+    context: OperationContext, product: Product, stock_qty: Decimal, moves: list[StockMove]
 ) -> None:
-    """Weight the stock on hand and `moves`, which are not yet recorded, by quantity."""
+    """Weight `stock_qty` on hand and `moves`, which are not yet recorded, by quantity."""
     lots = [(move.qty, move.unit_cost) for move in moves if move.unit_cost is not None]
-    levels = get_stock_levels(context.store_id, [variant.id for variant in product.variants])
-    stock_qty = sum((level.qty for level in levels.values() if level.first_stocked_at), Decimal(0))
     if product.cost is not None and stock_qty > 0:
         lots.append((stock_qty, product.cost))
     if lots:

@@ -6,7 +6,7 @@ from uuid import UUID, uuid5
 
 from rapidfuzz import fuzz, process
 from rapidfuzz.utils import default_process
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from awning.barcodes import get_barcode_key
 from awning.extensions import db
@@ -59,23 +59,30 @@ def match_lines(
     return matched_lines
 
 
-def save_alias(
-    context: OperationContext, supplier_id: UUID | None, line: Payload, product: Product
-) -> None:
-    wording = _normalize_wording(line["note_name"])
-    if not wording:
-        return
-    alias = ProductAlias(
-        store_id=context.store_id,
-        id=uuid5(supplier_id or context.store_id, wording),
-        supplier_id=supplier_id,
-        wording=wording,
-        product_id=product.id,
-        factor=line["factor"],
-        note_unit=line["note_unit"],
-        confirmed_at=context.occurred_at,
+def save_aliases(context: OperationContext, supplier_id: UUID | None, lines: list[Payload]) -> None:
+    """Remember the product and pack size of each wording. Of equal wordings the last one wins."""
+    lines_by_wording = {_normalize_wording(line["note_name"]): line for line in lines}
+    aliases = [
+        ProductAlias(
+            store_id=context.store_id,
+            id=uuid5(supplier_id or context.store_id, wording),
+            supplier_id=supplier_id,
+            wording=wording,
+            product_id=line["product_id"],
+            factor=line["factor"],
+            note_unit=line["note_unit"],
+            confirmed_at=context.occurred_at,
+        )
+        for wording, line in lines_by_wording.items()
+        if wording
+    ]
+    db.session.execute(
+        delete(ProductAlias).where(
+            ProductAlias.store_id == context.store_id,
+            ProductAlias.id.in_([alias.id for alias in aliases]),
+        )
     )
-    db.session.merge(alias)
+    db.session.add_all(aliases)
 
 
 def _normalize_wording(text: str) -> str:
