@@ -15,7 +15,6 @@ from awning.catalog.copying import copy_rows
 from awning.database import Base
 from awning.extensions import db
 from awning.imports.product_rows import ProductRow
-from awning.imports.serializers import build_serializer
 from awning.imports.unit_columns import UnitValues
 from awning.inventory.models import MoveReason, StockLevel, StockMove
 from awning.inventory.schemas import STOCK_LEVELS
@@ -50,10 +49,6 @@ class ProductBatch:
         }
         self.rows: dict[type[Base], list[tuple[Any, ...]]] = defaultdict(list)
         self.sync_rows: list[tuple[str, str, str]] = []
-        self.serializers = {
-            collection.name: build_serializer(collection.schema)
-            for collection in (PRODUCTS, STOCK_LEVELS)
-        }
         # Consecutive ids share index pages, so PostgreSQL inserts them faster than random ones.
         self.new_ids = (str(UUID(int=number)) for number in count(uuid4().int))
 
@@ -97,7 +92,7 @@ class ProductBatch:
         return record
 
     def _add_sync_row(self, collection: Collection, record: Record) -> None:
-        body = json.dumps(self.serializers[collection.name](record))
+        body = json.dumps(collection.schema.dump(record))
         self.sync_rows.append((collection.name, record["id"], body))
 
     def _add_variant(self, product: Record, position: int, row: ProductRow) -> Record:
