@@ -46,6 +46,11 @@ export async function pressButton(name, role = "button") {
   await performAction(() => fireEvent.press(controls.at(-1)));
 }
 
+export async function turnOnSwitch(label) {
+  const control = await screen.findByLabelText(label);
+  await performAction(() => fireEvent(control, "valueChange", true));
+}
+
 export async function fillField(label, text) {
   const field = await screen.findByLabelText(label);
   await performAction(() => fireEvent.changeText(field, text));

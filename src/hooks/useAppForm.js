@@ -9,5 +9,10 @@ export function useAppForm({ schema, defaultValues, onSubmit }) {
   const [submitForm, isSaving] = useAction((...args) =>
     form.handleSubmit((values) => onSubmit(values, ...args))(),
   );
-  return { ...form, submitForm, isSaving, isDirty: form.formState.isDirty };
+
+  /** Sets a field as typing would. */
+  const changeValue = (name, value) =>
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+
+  return { ...form, changeValue, submitForm, isSaving, isDirty: form.formState.isDirty };
 }

@@ -92,7 +92,7 @@ export default function MemberFormSheet({ member, searchText = "", onSaved, onCl
           variant="plain"
           isCompact
           label={t("members.clearBirthday")}
-          onPress={() => form.setValue("birthday", "", { shouldDirty: true })}
+          onPress={() => form.changeValue("birthday", "")}
         />
       )}
     </FormSheet>

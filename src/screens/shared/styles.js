@@ -21,5 +21,12 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
     boxShadow: `0 0 0 1px ${colors.brand}`,
     backgroundColor: colors.brandTint,
   },
+  variantButton: {
+    minHeight: sizes.button,
+    justifyContent: "center",
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+    backgroundColor: colors.brandTint,
+  },
   body: { flex: 1 },
 }));

@@ -11,7 +11,13 @@ import {
   buildUnit,
   buildVariant,
 } from "../../../../test/builders";
-import { advanceTime, fillField, pressButton, renderApp } from "../../../../test/renderApp";
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderApp,
+  turnOnSwitch,
+} from "../../../../test/renderApp";
 
 const BARCODE = "725272730706";
 
@@ -123,6 +129,32 @@ test("refuses a quick-add price of abc", async () => {
   await pressButton("Save and add to cart");
 
   expect(screen.getByText("Enter a number with up to 2 decimals.")).toBeOnTheScreen();
+});
+
+test("quick-adds a weighed product in the unit that the store already uses", async () => {
+  const plums = buildProduct({ barcode: "PLUMS", weighed: true, mainUnit: "lb" });
+  const { scanCode } = await renderApp({ records: { products: [plums] } });
+  await scanCode(BARCODE);
+
+  await fillField("Name", "Figs");
+  await turnOnSwitch("Sold by weight");
+  await fillField("Price per lb", "4");
+  await pressButton("Save and add to cart");
+
+  expect(await screen.findByText("$4.00 / lb")).toBeOnTheScreen();
+});
+
+test("sells the size and colour that is pressed in the grid", async () => {
+  const variants = ["Navy", "White"].flatMap((color) =>
+    ["S", "M"].map((size) => buildVariant({ attrs: { size, color } })),
+  );
+  await renderApp({ records: { products: [buildProduct({ name: "Tee", variants })] } });
+  await fillField("Scan or search", "Tee");
+  await pressButton(/^Tee/);
+
+  await pressButton(/^M \/ White/);
+
+  expect(screen.getByText(/^Tee.*M \/ White/)).toBeOnTheScreen();
 });
 
 test("hides the quick-add cost from a cashier", async () => {

@@ -1,15 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { buildStockLevel } from "../../../../test/builders";
-import { fillField, pressButton } from "../../../../test/renderApp";
+import { fillField, pressButton, turnOnSwitch } from "../../../../test/renderApp";
 import { BUN, listPayloads, renderProducts, TEA, TEE } from "../../../../test/renderProducts";
 
 const renderForm = (product, options) =>
   renderProducts({ path: `product-edit?productId=${product.id}`, ...options });
-
-function turnOnSwitch(label) {
-  return act(async () => fireEvent(screen.getByLabelText(label), "valueChange", true));
-}
 
 test("sends only the edited field, even with negative stock", async () => {
   const app = await renderForm(TEA, { records: { stockLevels: [buildStockLevel(TEA, -2)] } });

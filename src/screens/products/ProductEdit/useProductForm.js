@@ -69,14 +69,10 @@ export function useProductForm(product, barcode) {
   const costText = formatters.formatMoneyInput(savedCost);
   useEffect(() => resetField("cost", { defaultValue: costText }), [resetField, costText]);
 
-  /** Sets a field as typing would. */
-  const changeValue = (name, value) =>
-    form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
-
   /** Returns false, and changes nothing, if there are too many `drafts`. */
   function changeVariants(drafts) {
     const isWithinLimit = drafts.length <= MAX_VARIANTS;
-    if (isWithinLimit) changeValue("variants", drafts);
+    if (isWithinLimit) form.changeValue("variants", drafts);
     else showToast(t("products.tooManyVariants", { limit: MAX_VARIANTS }), { tone: "error" });
     return isWithinLimit;
   }
@@ -85,7 +81,7 @@ export function useProductForm(product, barcode) {
   function commitTypedOptions() {
     const { variants, optionTexts } = form.getValues();
     if (!changeVariants(addTypedOptions(variants, optionTexts))) return false;
-    changeValue("optionTexts", EMPTY_OPTION_TEXTS);
+    form.changeValue("optionTexts", EMPTY_OPTION_TEXTS);
     return true;
   }
 
@@ -99,7 +95,6 @@ export function useProductForm(product, barcode) {
     ...form,
     schemaContext,
     costQuery: original && costQuery,
-    changeValue,
     changeVariants,
     commitTypedOptions,
     saveProduct,

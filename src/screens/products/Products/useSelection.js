@@ -1,6 +1,6 @@
-import { useFocusEffect } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { BackHandler, Platform } from "react-native";
+
+import { useAndroidBack } from "../../../hooks/useAndroidBack";
 
 /** `selectedIds` is a Set while the list is in selection mode, and otherwise null. */
 export function useSelection() {
@@ -12,17 +12,7 @@ export function useSelection() {
       return ids;
     });
   }, []);
-  const isSelecting = selectedIds !== null;
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== "android") return undefined;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        setSelectedIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  useAndroidBack(selectedIds !== null, () => setSelectedIds(null));
 
   return { selectedIds, setSelectedIds, toggleProduct };
 }

@@ -96,7 +96,7 @@ function ProblemBanner({ form, line, product }) {
 
   const qty = suggestQty(line, product);
   function applySuggestion() {
-    form.setValue("qty", formatDecimalInput(qty), { shouldDirty: true });
+    form.changeValue("qty", formatDecimalInput(qty));
     if (line.flags.length === 1) form.submitForm();
   }
 

@@ -5,6 +5,7 @@ import ListRow from "../../../components/molecules/ListRow/ListRow";
 import { useFormatters } from "../../../hooks/useFormatters";
 import { useRecord } from "../../../hooks/useRegister";
 import { useRouteNames } from "../../../hooks/useRouteNames";
+import { describeStaff } from "../../../i18n/staffText";
 import { findVariantLabel } from "../parts/variantText";
 
 const COUNT_APPEARANCE = { icon: "clipboard-outline", tone: "info" };
@@ -39,7 +40,7 @@ export default function MoveRow({ move, isNameShown }) {
   const joinParts = (...parts) => parts.filter(Boolean).join(" · ");
   const subtitleLines = [
     isNameShown && joinParts(reason, findVariantLabel(move.product, move.variantId)),
-    joinParts(formatTime(move.occurredAt), staffMember?.name),
+    joinParts(formatTime(move.occurredAt), describeStaff(t, staffMember)),
     remark,
   ];
 
