@@ -16,7 +16,8 @@ export const RESIDENT_COLLECTIONS = [
 /** Synced collections that a register keeps for 14 days and loads on demand. */
 export const HISTORY_COLLECTIONS = ["sales", "refunds"];
 
+export const SYNCED_COLLECTIONS = [...RESIDENT_COLLECTIONS, ...HISTORY_COLLECTIONS];
+
 export function createEmptyRecords() {
-  const names = [...RESIDENT_COLLECTIONS, ...HISTORY_COLLECTIONS];
-  return Object.fromEntries(names.map((name) => [name, new Map()]));
+  return Object.fromEntries(SYNCED_COLLECTIONS.map((name) => [name, new Map()]));
 }

@@ -21,14 +21,14 @@ export function createHistoryCollection(storage, name, timeField) {
     return shards.flat();
   }
 
-  /** Returns the values that store `savedRecords` and erase `removedRecords`. */
+  /** Returns the values that erase `removedRecords` and then store `savedRecords`. */
   async function prepareWrite(savedRecords, removedRecords = []) {
     const keys = [...new Set([...savedRecords, ...removedRecords].map(getShardKey))];
     if (keys.length === 0) return {};
     const storedShards = await storage.readValues(keys);
     const shards = new Map(keys.map((key, index) => [key, indexById(storedShards[index] ?? [])]));
-    for (const record of savedRecords) shards.get(getShardKey(record)).set(record.id, record);
     for (const record of removedRecords) shards.get(getShardKey(record)).delete(record.id);
+    for (const record of savedRecords) shards.get(getShardKey(record)).set(record.id, record);
     return Object.fromEntries(keys.map((key) => [key, [...shards.get(key).values()]]));
   }
 

@@ -50,7 +50,7 @@ export async function loadLocalCopy(storage) {
     );
     for (const [name, records] of changedEntries) {
       if (name in residents) residentWrites.push(residents[name].prepareWrite(records));
-      else Object.assign(allValues, await histories[name].prepareWrite([...records.values()]));
+      else Object.assign(allValues, await prepareHistoryWrite(name, records));
     }
     await storage.writeValues(
       Object.assign(allValues, ...residentWrites.map((write) => write.values)),
@@ -64,6 +64,13 @@ export async function loadLocalCopy(storage) {
       records.forEach((record, id) => applyChange(recordsById, id, record));
       state.collections[name] = recordsById;
     }
+  }
+
+  /** Only a loaded record can be removed, or moved to the shard of another hour. */
+  function prepareHistoryWrite(name, changes) {
+    const previousRecords = Array.from(changes.keys(), (id) => state.collections[name].get(id));
+    const savedRecords = [...changes.values()].filter(Boolean);
+    return histories[name].prepareWrite(savedRecords, previousRecords.filter(Boolean));
   }
 
   async function loadHistory() {

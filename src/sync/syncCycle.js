@@ -1,4 +1,4 @@
-import { RESIDENT_COLLECTIONS } from "../storage/collections";
+import { SYNCED_COLLECTIONS } from "../storage/collections";
 import { indexById } from "../storage/shardedCollection";
 import { pushOperations } from "./push";
 
@@ -38,13 +38,15 @@ async function downloadStore({ api, getToken, clock, localCopy, commit, onProgre
 }
 
 /** Pushes the outbox, pulls to the last page, and saves both outcomes in one write. */
-async function exchangeChanges({ api, getToken, clock, localCopy, commit, results }) {
+async function exchangeChanges({ api, getToken, clock, localCopy, commit, loadHistory, results }) {
   const { collections, metadata } = localCopy.state;
   const operations = sortOperations(collections.outbox.values());
   await pushOperations({ api, getToken, cursor: metadata.cursor, operations, results });
 
   // An empty cursor asks for everything, so whatever the server does not send is gone.
-  const changes = metadata.cursor === "" ? listRemovals(collections) : {};
+  const isFullPull = metadata.cursor === "";
+  if (isFullPull) await loadHistory();
+  const changes = isFullPull ? listRemovals(localCopy.state.collections) : {};
   let page = { cursor: metadata.cursor };
   do {
     page = await api.sync.pullChanges(page.cursor, await getToken());
@@ -98,10 +100,12 @@ function capLastOperationTime({ metadata, collections }, answeredCount, serverTi
 async function prepareAcknowledgement(localCopy, operations, memberChanges = new Map()) {
   const hasDeletion = [...memberChanges.values()].includes(null);
   const keptOperations = hasDeletion ? await localCopy.acknowledged.readRecords() : [];
-  const erasedOperations = [...keptOperations, ...operations].filter(
-    ({ type, payload }) => type === "member.save" && memberChanges.get(payload.id) === null,
+  const isErased = ({ type, payload }) =>
+    type === "member.save" && memberChanges.get(payload.id) === null;
+  return localCopy.acknowledged.prepareWrite(
+    operations.filter((operation) => !isErased(operation)),
+    keptOperations.filter(isErased),
   );
-  return localCopy.acknowledged.prepareWrite(operations, erasedOperations);
 }
 
 /** After a server restore, queues the acknowledged operations again and drops the cursor. */
@@ -129,7 +133,7 @@ function collectChanges(changes, page) {
 
 function listRemovals(collections) {
   const removeAll = (name) => new Map(Array.from(collections[name].keys(), (id) => [id, null]));
-  return Object.fromEntries(RESIDENT_COLLECTIONS.map((name) => [name, removeAll(name)]));
+  return Object.fromEntries(SYNCED_COLLECTIONS.map((name) => [name, removeAll(name)]));
 }
 
 function readMetadata(page, clock) {

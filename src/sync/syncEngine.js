@@ -69,7 +69,16 @@ export async function createSyncEngine({
     const onProgress = (downloadProgress) => onStatus({ downloadProgress });
     onStatus({ isSyncing: true });
     try {
-      await runSyncCycle({ api, getToken, clock, localCopy, commit, results, onProgress });
+      await runSyncCycle({
+        api,
+        getToken,
+        clock,
+        localCopy,
+        commit,
+        loadHistory,
+        results,
+        onProgress,
+      });
       onStatus({ isSyncing: false, error: null });
       return true;
     } catch (error) {

@@ -1,6 +1,7 @@
 import {
   buildMember,
   buildProduct,
+  buildSale,
   buildSalePayload,
   buildStockLevel,
   NOW,
@@ -199,6 +200,37 @@ test("pushes acknowledged sales again after the server's epoch changes", async (
   expect(push.mock.lastCall[0]).toMatchObject({
     cursor: "",
     operations: [{ type: "sale.create" }],
+  });
+});
+
+describe("after a restore, with history not loaded", () => {
+  const sale = buildSale(product);
+
+  /** Returns the device's stored sales once it has synced with a server that has `sales`. */
+  async function restoreServer(sales) {
+    const device = await openTestRegister({ records: { sales: [sale] } });
+    const { sync } = device.services.api;
+    const { pullChanges } = sync;
+    jest
+      .spyOn(sync, "pullChanges")
+      .mockRejectedValueOnce(new AppError("epoch_changed", "restored"))
+      .mockImplementationOnce(async (...args) => {
+        const page = await pullChanges(...args);
+        return { ...page, records: { ...page.records, sales } };
+      });
+    const { engine, storage } = device.register;
+    await engine.requestSync();
+    return (await storage.readValues(await storage.listKeys("sales/"))).flat();
+  }
+
+  test("removes a sale that the server no longer has", async () => {
+    expect(await restoreServer([])).toEqual([]);
+  });
+
+  test("replaces a sale whose time has moved to another hour", async () => {
+    const movedSale = { ...sale, createdAt: new Date(Date.parse(NOW) - 1).toISOString() };
+
+    expect(await restoreServer([movedSale])).toEqual([movedSale]);
   });
 });
 

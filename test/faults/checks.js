@@ -78,6 +78,6 @@ function listDifferences(deviceRecords, serverRecords) {
     const actual = deviceRecords[name];
     return [...new Set([...expected.keys(), ...actual.keys()])]
       .filter((id) => !isDeepStrictEqual(actual.get(id), expected.get(id)))
-      .map((id) => `${name} id=${id}`);
+      .map((id) => JSON.stringify({ name, device: actual.get(id), server: expected.get(id) }));
   });
 }
