@@ -4,6 +4,7 @@ import { DEMO_PHONES, SAMPLE_BARCODES } from "../../dev/demoAccounts";
 import { getButton, pressButton, signIn } from "../support/actions";
 import { captureScreen } from "../support/captureScreen";
 import { test } from "../support/fixtures";
+import { readSignInCode } from "../support/storeClient";
 
 // Deep link -> the button that opens the screen's sheet, if it has one.
 const SCREENS = {
@@ -25,6 +26,8 @@ test("settings and staff", async ({ page }) => {
     await pressButton(page, buttonName);
     await captureScreen(page, `settings/${path}-sheet`);
   }
+  // The export sheet sends a code. Left unread, it would be taken for the next sign-in's.
+  await readSignInCode(DEMO_PHONES.owner);
 });
 
 test("sync, and the owner's screens while offline", async ({ page, store }) => {
