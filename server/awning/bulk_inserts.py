@@ -22,6 +22,7 @@ from sqlalchemy import (
     select,
 )
 from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy.sql.schema import ColumnDefault
 
 from awning.database import Base
 from awning.extensions import db
@@ -59,11 +60,16 @@ def encode_rows(rows: list[Row]) -> str:
     return json.dumps(rows, default=str)
 
 
+def evaluate_default(default: ColumnDefault) -> Any:
+    """Return the value that the ORM would give a column with `default`."""
+    return default.arg(None) if default.is_callable else default.arg
+
+
 def _build_row(record: Base) -> Row:
     row = {}
     for name, default in _get_column_defaults(type(record)).items():
         if default is not None and getattr(record, name) is None:
-            setattr(record, name, default.arg(None) if default.is_callable else default.arg)
+            setattr(record, name, evaluate_default(default))
         row[name] = getattr(record, name)
     return row
 

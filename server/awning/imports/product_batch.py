@@ -11,6 +11,7 @@ from uuid import UUID, uuid4
 from sqlalchemy.sql.schema import ColumnDefault
 
 from awning.barcodes import get_barcode_key
+from awning.bulk_inserts import evaluate_default
 from awning.catalog.copying import copy_rows
 from awning.database import Base
 from awning.extensions import db
@@ -142,6 +143,6 @@ def _get_column_defaults(model: type[Base]) -> Record:
     for column in model.__table__.columns:
         default = column.default
         if isinstance(default, ColumnDefault):
-            value = default.arg(None) if default.is_callable else default.arg
+            value = evaluate_default(default)
             defaults[column.name] = json.dumps(value) if isinstance(value, dict) else value
     return defaults
