@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 
-/** Returns `value` once it has stayed unchanged for `delayMs`, and `initialValue` until then. */
-export function useDebouncedValue(value, delayMs, initialValue = value) {
-  const [debouncedValue, setDebouncedValue] = useState(initialValue);
+/** Returns `value` once it has stayed unchanged for `delayMs`. */
+export function useDebouncedValue(value, delayMs) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
