@@ -5,7 +5,7 @@ import { QTY_PLACES } from "../domain/quantities";
 import { splitIntoUnits, STANDARD_UNITS } from "../domain/units";
 
 const DATE_OPTIONS = { year: "numeric", month: "short", day: "numeric" };
-const TIME_OPTIONS = { hour: "numeric", minute: "2-digit" };
+export const TIME_OPTIONS = { hour: "numeric", minute: "2-digit" };
 
 /** Formats values in the store's currency, region and time zone and in the app's language. */
 export function createFormatters({ t, language, country, currency, currencyDecimals, timeZone }) {

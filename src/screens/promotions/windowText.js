@@ -1,7 +1,7 @@
 import { getStoreClockTime, getStoreDay } from "../../domain/storeTime";
+import { TIME_OPTIONS } from "../../i18n/formatters";
 
 const DAY_OPTIONS = { month: "short", day: "numeric" };
-const TIME_OPTIONS = { hour: "numeric", minute: "2-digit" };
 
 /** Returns the days of a promotion, and its hours unless it covers whole days. */
 export function describeWindow({ t, formatters, store }, { startsAt, endsAt, isDaily }) {
